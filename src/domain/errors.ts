@@ -1,0 +1,28 @@
+/** An error whose `message` is written for the hiker and is shown unchanged. */
+export class UserFacingError extends Error {
+    override name = 'UserFacingError';
+}
+
+/** Thrown by long operations after their `AbortSignal` fires. It is never shown as a failure. */
+export class CancellationError extends Error {
+    override name = 'CancellationError';
+}
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+    if (signal?.aborted) {
+        throw new CancellationError('The operation was cancelled.');
+    }
+}
+
+const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|out of space|enough space/i;
+
+export function getUserMessage(error: unknown): string {
+    if (error instanceof UserFacingError) {
+        return error.message;
+    }
+    if (DISK_FULL_PATTERN.test(String(error))) {
+        return 'Not enough storage. Free up some space on your phone and try again.';
+    }
+    return 'Something went wrong on this phone. Please try again.';
+}

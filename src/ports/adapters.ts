@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+
+import type { DatabaseDriver } from './database';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { Dialogs } from './dialogs';
+import type { FilePicker } from './filePicker';
+import type { FileSharer } from './fileSharer';
+import type { FileStore } from './fileStore';
+import type { Haptics } from './haptics';
+import type { KeyValueStore } from './keyValueStore';
+
+/** The ports that need no screen. Services use these, on the phone and in Node. */
+export interface ServiceAdapters {
+    databaseDriver: DatabaseDriver;
+    fileStore: FileStore;
+    keyValueStore: KeyValueStore;
+    generateId: () => string;
+}
+
+/** All that the app needs from the device. An entry point creates these and hands them in. */
+export interface Adapters extends ServiceAdapters {
+    platform: 'ios' | 'android';
+    dialogs: Dialogs;
+    filePicker: FilePicker;
+    fileSharer: FileSharer;
+    haptics: Haptics;
+    openSystemSettings: () => Promise<void>;
+    DateTimePicker: ComponentType<DateTimePickerProps>;
+}

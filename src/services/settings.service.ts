@@ -1,0 +1,23 @@
+import type { Settings } from '../domain/settings';
+import { getStoredSettings, updateStoredSettings } from '../storage/settings.repository';
+import type { ServiceContext } from './context';
+
+const UNITS_KEY = 'units';
+
+export async function getSettings({ journal, keyValueStore }: ServiceContext): Promise<Settings> {
+    const [storedSettings, units] = await Promise.all([
+        journal.read(getStoredSettings),
+        keyValueStore.getItem(UNITS_KEY),
+    ]);
+    return { ...storedSettings, units: units === 'imperial' ? 'imperial' : 'metric' };
+}
+
+export async function updateSettings(
+    { journal, keyValueStore }: ServiceContext,
+    { units, ...storedSettings }: Partial<Settings>,
+): Promise<void> {
+    await journal.write((sql) => updateStoredSettings(sql, storedSettings));
+    if (units) {
+        await keyValueStore.setItem(UNITS_KEY, units);
+    }
+}

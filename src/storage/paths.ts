@@ -1,0 +1,10 @@
+/** Paths relative to the document directory. One directory holds the whole journal. */
+export const JOURNAL_DIRECTORY = 'journal/';
+export const JOURNAL_FILE_NAME = 'journal.db';
+
+/** Contains only `media/`, so a backup can archive it without a copy. */
+export const ATTACHMENT_DIRECTORY = `${JOURNAL_DIRECTORY}attachments/`;
+export const MEDIA_DIRECTORY = `${ATTACHMENT_DIRECTORY}media/`;
+
+/** Relative to the cache directory. Holds copies that last for one operation. */
+export const TEMPORARY_DIRECTORY = 'temporary/';

@@ -1,0 +1,3 @@
+import { hasSampleData } from './sampleData';
+
+export const describeWithSamples = hasSampleData ? describe : describe.skip;

@@ -1,0 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ServiceAdapters } from '../../src/ports/adapters';
+import { createNodeDatabaseDriver } from './nodeDatabase';
+import { createNodeFileStore } from './nodeFileStore';
+import { createNodeKeyValueStore } from './nodeKeyValueStore';
+import type { Sandbox } from './sandbox';
+
+/** The service ports on real files, for tests, scripts and the preview's device server. */
+export function createNodeAdapters(sandbox: Sandbox): ServiceAdapters {
+    return {
+        databaseDriver: createNodeDatabaseDriver(sandbox),
+        fileStore: createNodeFileStore(sandbox),
+        keyValueStore: createNodeKeyValueStore(sandbox),
+        generateId: randomUUID,
+    };
+}
