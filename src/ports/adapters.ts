@@ -8,12 +8,14 @@ import type { FileSharer } from './fileSharer';
 import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './keyValueStore';
+import type { PlaceIndex } from './placeIndex';
 
 /** The ports that need no screen. Services use these, on the phone and in Node. */
 export interface ServiceAdapters {
     databaseDriver: DatabaseDriver;
     fileStore: FileStore;
     keyValueStore: KeyValueStore;
+    placeIndex: PlaceIndex;
     generateId: () => string;
 }
 

@@ -7,6 +7,14 @@ export interface NearbyOptions {
     maxCount?: number;
 }
 
+export interface GazetteerInfo {
+    placeCount: number;
+    /** True for the small gazetteer that a development build creates when none was built. */
+    isSeedOnly: boolean;
+    /** One credit for each source, as its licence requires. */
+    attributions: string[];
+}
+
 /** The bundled gazetteer. It never uses the network. */
 export interface PlaceIndex {
     /** Returns the places within `radiusM`, nearest first. */
@@ -18,4 +26,5 @@ export interface PlaceIndex {
     ): Promise<Spot[]>;
     /** Returns the best matches first, preferring those near `center`. */
     searchPlaces(text: string, center?: Coordinate): Promise<Spot[]>;
+    getInfo(): Promise<GazetteerInfo>;
 }

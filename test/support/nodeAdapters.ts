@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ServiceAdapters } from '../../src/ports/adapters';
+import { createFakePlaceIndex } from './fakePlaceIndex';
 import { createNodeDatabaseDriver } from './nodeDatabase';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeKeyValueStore } from './nodeKeyValueStore';
@@ -12,6 +13,7 @@ export function createNodeAdapters(sandbox: Sandbox): ServiceAdapters {
         databaseDriver: createNodeDatabaseDriver(sandbox),
         fileStore: createNodeFileStore(sandbox),
         keyValueStore: createNodeKeyValueStore(sandbox),
+        placeIndex: createFakePlaceIndex(),
         generateId: randomUUID,
     };
 }

@@ -73,6 +73,7 @@ CREATE TABLE places (
     foldedName TEXT NOT NULL
 ) STRICT;
 CREATE INDEX placesByLat ON places (lat);
+CREATE INDEX placesByProvider ON places (providerId);
 
 CREATE TABLE hikePlaces (
     hikeId TEXT NOT NULL REFERENCES hikes (id) ON DELETE CASCADE,
