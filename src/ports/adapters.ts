@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Archiver } from './archiver';
 import type { DatabaseDriver } from './database';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { Dialogs } from './dialogs';
@@ -12,6 +13,7 @@ import type { PlaceIndex } from './placeIndex';
 
 /** The ports that need no screen. Services use these, on the phone and in Node. */
 export interface ServiceAdapters {
+    archiver: Archiver;
     databaseDriver: DatabaseDriver;
     fileStore: FileStore;
     keyValueStore: KeyValueStore;

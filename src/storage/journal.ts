@@ -1,8 +1,10 @@
 import { UserFacingError } from '../domain/errors';
 import type { ServiceAdapters } from '../ports/adapters';
 import type { Database, SqlExecutor } from '../ports/database';
+import { rollBackInterruptedSwitch } from './journalSwitch';
 import { migrateDatabase } from './migrations';
 import { JOURNAL_DIRECTORY, JOURNAL_FILE_NAME } from './paths';
+import { createQueue } from './queue';
 import { runTransaction } from './sql';
 
 type StorageAdapters = Pick<ServiceAdapters, 'databaseDriver' | 'fileStore'>;
@@ -46,17 +48,14 @@ export async function openJournalDatabase(
 
 export function createJournal(adapters: StorageAdapters): Journal {
     let database: Database | null = null;
-    let queueTail: Promise<unknown> = Promise.resolve();
-
-    function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-        const result = queueTail.then(operation);
-        queueTail = result.catch(() => undefined);
-        return result;
-    }
+    const enqueueOperation = createQueue();
 
     async function getDatabase(): Promise<Database> {
-        const directoryUri = adapters.fileStore.documentDirectoryUri + JOURNAL_DIRECTORY;
-        database ??= await openJournalDatabase(adapters, directoryUri);
+        if (!database) {
+            await rollBackInterruptedSwitch(adapters.fileStore);
+            const directoryUri = adapters.fileStore.documentDirectoryUri + JOURNAL_DIRECTORY;
+            database = await openJournalDatabase(adapters, directoryUri);
+        }
         return database;
     }
 

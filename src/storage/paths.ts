@@ -6,5 +6,9 @@ export const JOURNAL_FILE_NAME = 'journal.db';
 export const ATTACHMENT_DIRECTORY = `${JOURNAL_DIRECTORY}attachments/`;
 export const MEDIA_DIRECTORY = `${ATTACHMENT_DIRECTORY}media/`;
 
+/** A restore builds the new journal under this directory, at the same relative paths. */
+export const STAGING_DIRECTORY = 'restore/';
+export const PREVIOUS_JOURNAL_DIRECTORY = `${STAGING_DIRECTORY}previous/`;
+
 /** Relative to the cache directory. Holds copies that last for one operation. */
 export const TEMPORARY_DIRECTORY = 'temporary/';

@@ -1,3 +1,5 @@
+import { BACKUP_STATE_SCHEMA } from './backupState';
+
 export const SCHEMA_VERSION_1 = `
 CREATE TABLE hikes (
     id TEXT PRIMARY KEY,
@@ -100,4 +102,5 @@ CREATE TABLE settings (
     backupReminderDismissedAt TEXT
 ) STRICT;
 INSERT INTO settings (id) VALUES (1);
+${BACKUP_STATE_SCHEMA}
 `;
