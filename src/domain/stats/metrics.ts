@@ -1,0 +1,54 @@
+import { format } from 'date-fns/format';
+
+import {
+    formatInteger,
+    getAltitudeQuantity,
+    getDistanceQuantity,
+    getDurationQuantity,
+    getIntegerQuantity,
+    type Quantity,
+} from '../format';
+import type { UnitSystem } from '../settings';
+import { getPeriodStart } from './period';
+import type { Metric, PeriodStats } from './types';
+
+/** From this total on, the minutes are left out. */
+const WHOLE_HOURS_THRESHOLD_SEC = 100 * 3600;
+
+export function getMetricQuantity(metric: Metric, value: number, units: UnitSystem): Quantity {
+    switch (metric) {
+        case 'distanceM':
+            return getDistanceQuantity(value, units);
+        case 'ascentM':
+            return getAltitudeQuantity(value, units);
+        case 'durationSec':
+            return value === 0 || value >= WHOLE_HOURS_THRESHOLD_SEC
+                ? getIntegerQuantity(value / 3600, 'h')
+                : getDurationQuantity(value);
+        case 'hikeCount':
+            return getIntegerQuantity(value, '');
+    }
+}
+
+/** Returns "+18 % on 2024", or null when the earlier total is 0 and no percentage exists. */
+export function formatChange(
+    {
+        totals,
+        comparison,
+        comparisonTotals,
+    }: Pick<PeriodStats, 'totals' | 'comparison' | 'comparisonTotals'>,
+    metric: Metric,
+): string | null {
+    if (comparisonTotals[metric] === 0) {
+        return null;
+    }
+    const { period, isPartial } = comparison;
+    const reference = isPartial
+        ? `this time last ${period.unit}`
+        : format(getPeriodStart(period), period.unit === 'month' ? 'MMMM' : 'yyyy');
+    const percent = Math.round((totals[metric] / comparisonTotals[metric] - 1) * 100);
+    if (percent === 0) {
+        return `Same as ${reference}`;
+    }
+    return `${percent > 0 ? '+' : '−'}${formatInteger(Math.abs(percent))} % on ${reference}`;
+}
