@@ -1,0 +1,108 @@
+import { formatDistance, formatAltitude } from './format';
+import type { Bounds } from './geo';
+import type { Hike } from './hike';
+import {
+    MAX_ALTITUDE_M,
+    MAX_ASCENT_M,
+    MAX_DISTANCE_M,
+    MAX_DURATION_SEC,
+    MIN_ALTITUDE_M,
+} from './limits';
+import type { RouteSummary } from './route/types';
+import type { UnitSystem } from './settings';
+
+const ROUTE_FIGURE_NAMES = [
+    'movingTimeSec',
+    'distanceM',
+    'ascentM',
+    'descentM',
+    'maxAltM',
+    'avgHr',
+    'maxHr',
+] as const;
+
+export type RouteFigures = Pick<Hike, (typeof ROUTE_FIGURE_NAMES)[number]>;
+
+/** When and where a hike took place. `bounds` is null without a route. */
+export interface HikeExtent extends Pick<Hike, 'startAt' | 'durationSec'> {
+    bounds: Bounds | null;
+}
+
+/** About 500 m, so that two receivers on one short walk still agree. */
+const BOUNDS_MARGIN_DEGREES = 0.005;
+
+/** Takes each figure from `known`, and from the route where `known` has none. */
+export function mergeRouteFigures(
+    known: Partial<RouteFigures> & Pick<Hike, 'durationSec'>,
+    summary: RouteSummary | null,
+): RouteFigures {
+    const figures = Object.fromEntries(
+        ROUTE_FIGURE_NAMES.map((name) => [name, known[name] ?? summary?.[name] ?? null]),
+    ) as RouteFigures;
+    const { movingTimeSec } = figures;
+    return {
+        ...figures,
+        movingTimeSec: movingTimeSec && Math.round(Math.min(movingTimeSec, known.durationSec)),
+    };
+}
+
+/** Returns a message that names the first limit that the figures exceed, or null. */
+export function findLimitViolation(
+    figures: Partial<Pick<RouteFigures, 'distanceM' | 'ascentM' | 'maxAltM'>> & {
+        durationSec: number | null;
+    },
+    units: UnitSystem = 'metric',
+): string | null {
+    const { durationSec, distanceM, ascentM, maxAltM } = figures;
+    if (durationSec !== null && durationSec <= 0) {
+        return 'This hike has no duration. A hike must last longer than 0 minutes.';
+    }
+    if (durationSec !== null && durationSec > MAX_DURATION_SEC) {
+        return `This hike lasts longer than the limit of ${MAX_DURATION_SEC / 86_400} days.`;
+    }
+    if (distanceM && distanceM > MAX_DISTANCE_M) {
+        return `This hike is ${formatDistance(distanceM, units)} long. The limit is ${formatDistance(MAX_DISTANCE_M, units)}.`;
+    }
+    if (ascentM && ascentM > MAX_ASCENT_M) {
+        return `This hike climbs ${formatAltitude(ascentM, units)}. The limit is ${formatAltitude(MAX_ASCENT_M, units)}.`;
+    }
+    if (maxAltM && (maxAltM < MIN_ALTITUDE_M || maxAltM > MAX_ALTITUDE_M)) {
+        return `This hike reaches ${formatAltitude(maxAltM, units)}. Altitude must be between ${formatAltitude(MIN_ALTITUDE_M, units)} and ${formatAltitude(MAX_ALTITUDE_M, units)}.`;
+    }
+    return null;
+}
+
+function haveCommonArea(left: Bounds, right: Bounds): boolean {
+    const haveCommonRange = (min1: number, max1: number, min2: number, max2: number): boolean =>
+        Math.max(min1, min2) <= Math.min(max1, max2) + BOUNDS_MARGIN_DEGREES;
+    return (
+        haveCommonRange(left.minLat, left.maxLat, right.minLat, right.maxLat) &&
+        [0, -360, 360].some((turn) =>
+            haveCommonRange(left.minLon, left.maxLon, right.minLon + turn, right.maxLon + turn),
+        )
+    );
+}
+
+/**
+ * True when the two share half of the shorter one's time, a quarter of the longer one's, and an
+ * area. A hike without a route is compared by time alone.
+ */
+export function isSameHike(left: HikeExtent, right: HikeExtent): boolean {
+    const offsetSec = (Date.parse(right.startAt) - Date.parse(left.startAt)) / 1000;
+    const overlapSec =
+        Math.min(left.durationSec, offsetSec + right.durationSec) - Math.max(0, offsetSec);
+    return (
+        overlapSec >= Math.min(left.durationSec, right.durationSec) / 2 &&
+        overlapSec >= Math.max(left.durationSec, right.durationSec) / 4 &&
+        (!left.bounds || !right.bounds || haveCommonArea(left.bounds, right.bounds))
+    );
+}
+
+/** "Morning hike", by the hour of `startAt` in the device's time zone. */
+export function getDefaultTitle(startAt: string, noun = 'hike'): string {
+    const hour = new Date(startAt).getHours();
+    if (hour < 4 || hour >= 22) {
+        return `Night ${noun}`;
+    }
+    return `${hour < 12 ? 'Morning' : hour < 17 ? 'Afternoon' : 'Evening'} ${noun}`;
+}

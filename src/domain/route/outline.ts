@@ -1,0 +1,26 @@
+import simplify from 'simplify-js';
+
+import { getBounds, METERS_PER_DEGREE, RADIANS_PER_DEGREE, unwrapLongitude } from '../geo';
+import { splitSegments } from './segments';
+import type { RouteAnalysis, RouteOutline } from './types';
+
+const MIN_TOLERANCE_M = 3;
+/** The tolerance grows with the route's length, which keeps an outline to a few hundred points. */
+const TOLERANCE_PER_METER = 1 / 2000;
+
+/** Returns the simplified line of an analysis that has at least one point. */
+export function buildOutline({ points, summary }: RouteAnalysis): RouteOutline {
+    const origin = points[0];
+    const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+    const toleranceM = Math.max(MIN_TOLERANCE_M, summary.distanceM * TOLERANCE_PER_METER);
+    const segments = splitSegments(points).map((segmentPoints) => {
+        const planePoints = segmentPoints.map(({ lat, lon }) => ({
+            x: unwrapLongitude(lon, origin.lon) * lonScale,
+            y: lat,
+            lon,
+        }));
+        const keptPoints = simplify(planePoints, toleranceM / METERS_PER_DEGREE);
+        return (keptPoints as typeof planePoints).map(({ y, lon }) => ({ lat: y, lon }));
+    });
+    return { bounds: getBounds(points), segments };
+}

@@ -1,0 +1,26 @@
+import type { RoutePoint } from './types';
+
+/** A coordinate is stored to about 1 cm, and an altitude to 10 cm. */
+export const UNITS_PER_DEGREE = 1e7;
+export const UNITS_PER_METER = 10;
+
+/** Adding 0 turns -0 into 0. */
+function roundToUnit(value: number, unitCount: number): number {
+    return Math.round(value * unitCount) / unitCount + 0;
+}
+
+function roundOptional(value: number | null, unitCount: number): number | null {
+    return value === null || !Number.isFinite(value) ? null : roundToUnit(value, unitCount);
+}
+
+/** Returns the point as it is after storage. The analysis starts from this, so figures never drift. */
+export function roundPoint(point: RoutePoint): RoutePoint {
+    return {
+        lat: roundToUnit(point.lat, UNITS_PER_DEGREE),
+        lon: roundToUnit(point.lon, UNITS_PER_DEGREE),
+        altM: roundOptional(point.altM, UNITS_PER_METER),
+        timeMs: roundOptional(point.timeMs, 1),
+        heartRateBpm: roundOptional(point.heartRateBpm, 1),
+        segmentIndex: point.segmentIndex,
+    };
+}
