@@ -1,34 +1,7 @@
 import type { Bounds, Coordinate } from '../domain/geo';
-import type { PlaceKind } from '../domain/place';
+import type { MapInsets, MapLine, MapMarker, MapViewport } from '../domain/map/types';
 
-export interface MapLine {
-    id: string;
-    /** Segments are drawn separately and never joined. */
-    segments: Coordinate[][];
-    /** Draws the line faintly while another one is selected. */
-    isDimmed?: boolean;
-}
-
-export type MarkerAppearance =
-    | { type: 'start' | 'end' | 'userLocation' | 'droppedPin' }
-    | { type: 'distance'; label: string }
-    | { type: 'place'; kind: PlaceKind; isSaved: boolean; label?: string; isSelected?: boolean }
-    | { type: 'cluster'; count: number }
-    | { type: 'photo'; thumbnailUri: string | null; count: number };
-
-export interface MapMarker {
-    id: string;
-    coordinate: Coordinate;
-    appearance: MarkerAppearance;
-    accessibilityLabel: string;
-}
-
-export interface MapViewport {
-    center: Coordinate;
-    bounds: Bounds;
-    /** The Web Mercator zoom level: the world is 256 × 2^zoom points wide. */
-    zoom: number;
-}
+export type { MapLine, MapMarker, MapViewport };
 
 /** A value that changes on every frame of a drag. Only its subscribers render again. */
 export interface ExternalValue<Value> {
@@ -42,9 +15,9 @@ export type MapType = 'standard' | 'satellite';
 export interface MapViewProps {
     /** The map fits this box when it mounts and whenever the object's identity changes. */
     focusBounds: Bounds;
-    /** The edges, in points, that other controls cover. */
-    insets?: { top: number; bottom: number };
+    insets?: MapInsets;
     lines: MapLine[];
+    /** A distance marker, an unsaved place or a label is hidden where it would cover another. */
     markers: MapMarker[];
     cursor?: ExternalValue<Coordinate | null>;
     /** False turns off panning and zooming, for a map in a scrolling page. Taps still work. */
@@ -54,6 +27,7 @@ export interface MapViewProps {
     /** `toleranceM` is the ground size of a fingertip at the current zoom. */
     onPress?: (coordinate: Coordinate, toleranceM: number) => void;
     onLongPress?: (coordinate: Coordinate) => void;
+    /** Reports places, hikes, clusters and photos. A tap on another marker calls `onPress`. */
     onMarkerPress?: (markerId: string) => void;
     /** Called after the first layout and after each movement ends. */
     onViewportChange?: (viewport: MapViewport) => void;

@@ -1,0 +1,119 @@
+import sortBy from 'lodash/sortBy';
+
+import type { MapMarker, MarkerAppearance, Point } from './types';
+
+export interface Box {
+    left: number;
+    top: number;
+    right: number;
+    bottom: number;
+}
+
+export const LABEL_HEIGHT = 16;
+const MAX_LABEL_WIDTH = 132;
+const LABEL_PADDING = 10;
+/** A generous mean advance of the label font. Text cannot be measured before it is drawn. */
+const LATIN_CHARACTER_WIDTH = 6.2;
+const WIDE_CHARACTER_WIDTH = 11;
+const FIRST_WIDE_CODE_POINT = 0x1100;
+
+const DIAMETERS: Record<Exclude<MarkerAppearance['type'], 'place'>, number> = {
+    start: 16,
+    end: 16,
+    distance: 20,
+    userLocation: 20,
+    hike: 30,
+    droppedPin: 36,
+    cluster: 36,
+    photo: 40,
+};
+
+export function getMarkerDiameter(appearance: MarkerAppearance): number {
+    if (appearance.type !== 'place') {
+        return DIAMETERS[appearance.type];
+    }
+    return appearance.isSelected ? 40 : appearance.isSaved ? 30 : 24;
+}
+
+export function getLabelWidth(label: string): number {
+    const textWidth = [...label].reduce(
+        (width, character) =>
+            width +
+            (character.charCodeAt(0) >= FIRST_WIDE_CODE_POINT
+                ? WIDE_CHARACTER_WIDTH
+                : LATIN_CHARACTER_WIDTH),
+        0,
+    );
+    return Math.min(MAX_LABEL_WIDTH, Math.ceil(textWidth) + LABEL_PADDING);
+}
+
+export function getSquareBox({ x, y }: Point, side: number): Box {
+    return { left: x - side / 2, top: y - side / 2, right: x + side / 2, bottom: y + side / 2 };
+}
+
+/** Returns the box of a label that is centred below a symbol of `diameter` at `point`. */
+export function getLabelBox(label: string, point: Point, diameter: number): Box {
+    const halfWidth = getLabelWidth(label) / 2;
+    const top = point.y + diameter / 2;
+    return {
+        left: point.x - halfWidth,
+        top,
+        right: point.x + halfWidth,
+        bottom: top + LABEL_HEIGHT,
+    };
+}
+
+export function overlapsAny(box: Box, others: readonly Box[]): boolean {
+    return others.some(
+        (other) =>
+            box.left < other.right &&
+            other.left < box.right &&
+            box.top < other.bottom &&
+            other.top < box.bottom,
+    );
+}
+
+/** 0 is the most important. A marker of `OPTIONAL_RANK` is hidden where it would cover another. */
+const OPTIONAL_RANK = 2;
+
+function getRank({ appearance }: MapMarker): number {
+    if (appearance.type === 'place') {
+        return appearance.isSelected ? 0 : appearance.isSaved ? 1 : OPTIONAL_RANK;
+    }
+    return appearance.type === 'distance' ? OPTIONAL_RANK : 1;
+}
+
+export interface MarkerLayout {
+    /** In their original order, without the markers and labels that would collide. */
+    markers: MapMarker[];
+    occupiedBoxes: Box[];
+}
+
+export function layOutMarkers(
+    markers: readonly MapMarker[],
+    getPoint: (marker: MapMarker) => Point,
+): MarkerLayout {
+    const occupiedBoxes: Box[] = [];
+    const shownMarkers = new Map<string, MapMarker>();
+    for (const marker of sortBy(markers, getRank)) {
+        const box = getSquareBox(getPoint(marker), getMarkerDiameter(marker.appearance));
+        if (getRank(marker) < OPTIONAL_RANK || !overlapsAny(box, occupiedBoxes)) {
+            occupiedBoxes.push(box);
+            shownMarkers.set(marker.id, marker);
+        }
+    }
+    for (const marker of shownMarkers.values()) {
+        const { appearance } = marker;
+        if (appearance.type === 'place' && appearance.label) {
+            const diameter = getMarkerDiameter(appearance);
+            const box = getLabelBox(appearance.label, getPoint(marker), diameter);
+            if (overlapsAny(box, occupiedBoxes)) {
+                const unlabelled = { ...marker, appearance: { ...appearance, label: undefined } };
+                shownMarkers.set(marker.id, unlabelled);
+            } else {
+                occupiedBoxes.push(box);
+            }
+        }
+    }
+    return { markers: markers.flatMap(({ id }) => shownMarkers.get(id) ?? []), occupiedBoxes };
+}
