@@ -1,0 +1,4 @@
+import { describeHealthSourceContract } from '../../test/support/health/healthSourceContract';
+import { createFakeHealthSource } from './fakeHealthSource';
+
+describeHealthSourceContract(createFakeHealthSource);

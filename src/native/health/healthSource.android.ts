@@ -1,0 +1,1 @@
+export { healthConnectSource as healthSource } from './healthConnectSource';

@@ -1,0 +1,1 @@
+export { healthKitSource as healthSource } from './healthKitSource';
