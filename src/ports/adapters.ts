@@ -10,6 +10,7 @@ import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './keyValueStore';
 import type { PlaceIndex } from './placeIndex';
+import type { ThumbnailRenderer } from './thumbnailRenderer';
 
 /** The ports that need no screen. Services use these, on the phone and in Node. */
 export interface ServiceAdapters {
@@ -18,6 +19,9 @@ export interface ServiceAdapters {
     fileStore: FileStore;
     keyValueStore: KeyValueStore;
     placeIndex: PlaceIndex;
+    thumbnailRenderer: ThumbnailRenderer;
+    /** Resolves with the digest in hexadecimal. */
+    computeSha256: (bytes: Uint8Array) => Promise<string>;
     generateId: () => string;
 }
 

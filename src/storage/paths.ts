@@ -12,3 +12,11 @@ export const PREVIOUS_JOURNAL_DIRECTORY = `${STAGING_DIRECTORY}previous/`;
 
 /** Relative to the cache directory. Holds copies that last for one operation. */
 export const TEMPORARY_DIRECTORY = 'temporary/';
+
+/** Relative to the cache directory. Any file in it can be deleted, and is rebuilt on demand. */
+export const THUMBNAIL_DIRECTORY = 'thumbnails/';
+
+/** Relative to the cache directory. The Expo modules of these names write their results here. */
+export const IMAGE_PICKER_DIRECTORY = 'ImagePicker/';
+export const IMAGE_MANIPULATOR_DIRECTORY = 'ImageManipulator/';
+export const VIDEO_THUMBNAILS_DIRECTORY = 'VideoThumbnails/';

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import type { ServiceAdapters } from '../../src/ports/adapters';
 import { createFakePlaceIndex } from './fakePlaceIndex';
@@ -6,6 +6,7 @@ import { createNodeArchiver } from './nodeArchiver';
 import { createNodeDatabaseDriver } from './nodeDatabase';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeKeyValueStore } from './nodeKeyValueStore';
+import { createNodeThumbnailRenderer } from './nodeThumbnailRenderer';
 import type { Sandbox } from './sandbox';
 
 /** The service ports on real files, for tests, scripts and the preview's device server. */
@@ -16,6 +17,8 @@ export function createNodeAdapters(sandbox: Sandbox): ServiceAdapters {
         fileStore: createNodeFileStore(sandbox),
         keyValueStore: createNodeKeyValueStore(sandbox),
         placeIndex: createFakePlaceIndex(),
+        thumbnailRenderer: createNodeThumbnailRenderer(sandbox),
+        computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         generateId: randomUUID,
     };
 }
