@@ -1,0 +1,50 @@
+import memoize from 'lodash/memoize';
+
+import { getBounds, type Coordinate } from '../../src/domain/geo';
+import { prepareRoute, type PreparedRoute } from '../../src/storage/route.repository';
+import { encodePoints } from '../../src/storage/routeCodec';
+import { generateRoute, type Waypoint } from './generateRoute';
+
+const POINT_COUNT = 10_000;
+
+const getTemplate = memoize((waypoints: Waypoint[]) => {
+    const options = { seed: 'long', waypoints, startTimeMs: 0, hasHeartRate: true };
+    const durationSec = (generateRoute({ ...options, intervalSec: 60 }).length - 1) * 60;
+    const intervalSec = durationSec / POINT_COUNT;
+    const points = generateRoute({ ...options, intervalSec }).slice(0, POINT_COUNT);
+    return { points, route: prepareRoute(points) };
+});
+
+export function shiftCoordinate({ lat, lon }: Coordinate, shift: Coordinate): Coordinate {
+    return { lat: lat + shift.lat, lon: lon + shift.lon };
+}
+
+/**
+ * Returns a route of 10,000 points along `trail`, moved by `shift` degrees. Each trail is analysed
+ * once, because a small shift leaves its figures and the shape of its outline almost unchanged.
+ */
+export function copyLongRoute(
+    trail: Waypoint[],
+    shift: Coordinate,
+    startMs: number,
+): PreparedRoute {
+    const { points, route } = getTemplate(trail);
+    const segments = route.outline.segments.map((segment) =>
+        segment.map((coordinate) => shiftCoordinate(coordinate, shift)),
+    );
+    const shiftedPoints = points.map(({ lat, lon, altM, timeMs, heartRateBpm, segmentIndex }) => ({
+        lat: lat + shift.lat,
+        lon: lon + shift.lon,
+        altM,
+        timeMs: startMs + (timeMs ?? 0),
+        heartRateBpm,
+        segmentIndex,
+    }));
+    return {
+        ...route,
+        encodedPoints: encodePoints(shiftedPoints),
+        outline: { segments, bounds: getBounds(segments.flat()) },
+        summary: { ...route.summary, startAt: new Date(startMs).toISOString() },
+        fingerprint: `${route.fingerprint},${startMs}`,
+    };
+}
