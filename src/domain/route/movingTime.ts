@@ -2,8 +2,8 @@ import { getDistanceM, METERS_PER_DEGREE, RADIANS_PER_DEGREE, unwrapLongitude } 
 import type { Segment } from './positions';
 import { hasPlausibleTime, type TimedPoint } from './timestamps';
 
-/** About 0.5 km/h, which is below the speed of a steep climb on switchbacks. */
-const MIN_MOVING_SPEED_MPS = 0.15;
+/** About 0.4 km/h, which is below the speed of a steep climb on switchbacks. */
+const MIN_MOVING_SPEED_MPS = 0.11;
 const WINDOW_MS = 30_000;
 /** A shorter stop is a turn on the spot, or the wait for the next fix. */
 const MIN_STOP_MS = 15_000;

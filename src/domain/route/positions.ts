@@ -11,6 +11,8 @@ const MIN_JUMP_SPEED_MPS = 7;
 const MIN_JUMP_M = 1000;
 /** An excursion returns to within this fraction of its jumps' length. */
 const MAX_RETURN_RATIO = 0.25;
+/** At an end of a segment, no return confirms an excursion, so its jump must be longer. */
+const MIN_END_JUMP_M = 400;
 const MAX_LONE_POINT_DISTANCE_M = 5000;
 const MAX_ORIGIN_DISTANCE_M = 100_000;
 
@@ -68,7 +70,8 @@ function isExcursion(points: RoutePoint[], startIndex: number, endIndex: number)
         return false;
     }
     if (startIndex === 0 || endIndex === points.length) {
-        return true;
+        const jumpIndex = startIndex || endIndex;
+        return getDistanceM(points[jumpIndex - 1], points[jumpIndex]) > MIN_END_JUMP_M;
     }
     const before = points[startIndex - 1];
     const after = points[endIndex];
