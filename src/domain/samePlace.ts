@@ -1,6 +1,6 @@
 import { getDistanceM, type Coordinate } from './geo';
 import type { Spot } from './place';
-import { foldText } from './text';
+import { getNameWords } from './placeName';
 
 /** Sources and hikers put the same place this far apart. */
 export const SAME_PLACE_DISTANCE_M = 500;
@@ -9,19 +9,19 @@ export interface NamedCoordinate extends Coordinate {
     name: string;
 }
 
-/** Returns the words of a place name, without case, accents and punctuation. */
-export function getNameWords(name: string): string[] {
-    return foldText(name)
-        .replace(/['`‘’ʻʼ]/g, '')
-        .split(/[^\p{L}\p{N}\p{M}]+/u)
-        .filter(Boolean);
+/** A search result can carry an alternate name in parentheses: "Matterhorn (Cervino)". */
+function isSameName(left: string, right: string): boolean {
+    const getKey = (name: string): string => getNameWords(name).join('');
+    const getShortKey = (name: string): string => getKey(name.replace(/ \([^(]*\)$/, ''));
+    return (
+        getKey(left) === getKey(right) ||
+        getShortKey(left) === getKey(right) ||
+        getKey(left) === getShortKey(right)
+    );
 }
 
 export function hasSameNameNearby(left: NamedCoordinate, right: NamedCoordinate): boolean {
-    return (
-        getDistanceM(left, right) <= SAME_PLACE_DISTANCE_M &&
-        getNameWords(left.name).join('') === getNameWords(right.name).join('')
-    );
+    return getDistanceM(left, right) <= SAME_PLACE_DISTANCE_M && isSameName(left.name, right.name);
 }
 
 /**

@@ -3,7 +3,7 @@ import type { PlaceKind, Spot } from '../domain/place';
 
 export interface NearbyOptions {
     kinds?: readonly PlaceKind[];
-    /** When more places match, the most prominent ones are returned. */
+    /** When more places match, the most prominent ones are returned. The default is 1,000. */
     maxCount?: number;
 }
 

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import { getDistanceM } from '../../src/domain/geo';
 import { PLACE_KINDS, type PlaceKind, type Spot } from '../../src/domain/place';
-import { getNameWords } from '../../src/domain/samePlace';
+import { getNameWords } from '../../src/domain/placeName';
 import type { PlaceIndex } from '../../src/ports/placeIndex';
 
 export function buildSpot(

@@ -1,11 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import type { ServiceAdapters } from '../../src/ports/adapters';
-import { createFakePlaceIndex } from './fakePlaceIndex';
 import { createNodeArchiver } from './nodeArchiver';
 import { createNodeDatabaseDriver } from './nodeDatabase';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeKeyValueStore } from './nodeKeyValueStore';
+import { createNodePlaceIndex } from './nodePlaceIndex';
 import { createNodeThumbnailRenderer } from './nodeThumbnailRenderer';
 import type { Sandbox } from './sandbox';
 
@@ -16,7 +16,7 @@ export function createNodeAdapters(sandbox: Sandbox): ServiceAdapters {
         databaseDriver: createNodeDatabaseDriver(sandbox),
         fileStore: createNodeFileStore(sandbox),
         keyValueStore: createNodeKeyValueStore(sandbox),
-        placeIndex: createFakePlaceIndex(),
+        placeIndex: createNodePlaceIndex(sandbox),
         thumbnailRenderer: createNodeThumbnailRenderer(sandbox),
         computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         generateId: randomUUID,

@@ -7,12 +7,14 @@ import type { PickedFile } from '../../src/ports/filePicker';
 import { createServiceContext, type ServiceContext } from '../../src/services/context';
 import { createNodeAdapters } from './nodeAdapters';
 import { closeNodeDatabases } from './nodeDatabase';
+import { createMemoryPlaceIndex } from './nodePlaceIndex';
 import { createSandbox, type Sandbox } from './sandbox';
 
 export interface TestContext extends ServiceContext {
     sandbox: Sandbox;
 }
 
+const seedPlaceIndex = createMemoryPlaceIndex();
 const temporaryDirectories: string[] = [];
 
 export function createTemporaryDirectory(): string {
@@ -34,7 +36,8 @@ export function createTestContext(
     overrides: Partial<ServiceAdapters> = {},
     sandbox = createSandbox(createTemporaryDirectory()),
 ): TestContext {
-    return { ...createServiceContext({ ...createNodeAdapters(sandbox), ...overrides }), sandbox };
+    const adapters = { ...createNodeAdapters(sandbox), placeIndex: seedPlaceIndex, ...overrides };
+    return { ...createServiceContext(adapters), sandbox };
 }
 
 /** Writes a file outside the app's own directories, as the system picker would offer it. */

@@ -1,0 +1,4 @@
+import { ensureGazetteer } from '../build';
+import { runCommand } from './runCommand';
+
+runCommand(ensureGazetteer);

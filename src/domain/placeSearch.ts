@@ -1,0 +1,97 @@
+import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+
+import { getDistanceM, type Coordinate } from './geo';
+import { MAX_PLACE_NAME_LENGTH } from './limits';
+import type { PlaceKind, Spot } from './place';
+import { getNameWords, getSearchableWords } from './placeName';
+
+export interface SearchCandidate {
+    spot: Spot;
+    alternateNames: string[];
+}
+
+/** Scores are in points. One point equals 1,000 m of altitude. */
+const MATCH_SCORES = { wholeName: 2.5, wholeWords: 2, nameStart: 1.5, wordStarts: 0.5, none: 0 };
+const ALTERNATE_NAME_PENALTY = 0.25;
+const KIND_WORD_SCORE = 6;
+const PROXIMITY_SCORE_PER_DECADE = 2.5;
+const MAX_PROXIMITY_DISTANCE_M = 500_000;
+
+const KIND_WORDS: [PlaceKind, RegExp][] = [
+    ['summit', /^(summit|peak|mountain|hill)s?$/],
+    ['hut', /^(hut|refuge|shelter|cabin)s?$/],
+    ['lake', /^(lake|tarn)s?$/],
+    ['viewpoint', /^(viewpoint|view|lookout)s?$/],
+    ['pass', /^(pass|passes|saddles?)$/],
+    ['waterfall', /^(waterfalls?|falls)$/],
+];
+
+/** Returns the kind that the whole search text names, as "huts" does. */
+export function findKindByWord(terms: string[]): PlaceKind | undefined {
+    return KIND_WORDS.find(([, pattern]) => pattern.test(terms.join(' ')))?.[0];
+}
+
+/** A famous place has names in many languages, which is the only sign of fame in the sources. */
+export function getProminence(altM: number | null, alternateNameCount: number): number {
+    return (altM ?? 0) / 1000 + 0.6 * Math.log2(1 + alternateNameCount);
+}
+
+function getMatchScore(name: string, terms: string[]): number {
+    const words = getSearchableWords(name);
+    if (!terms.every((term) => words.some((word) => word.startsWith(term)))) {
+        return MATCH_SCORES.none;
+    }
+    if (terms.every((term) => words.includes(term))) {
+        const isWholeName = getNameWords(name).length === terms.length;
+        return isWholeName ? MATCH_SCORES.wholeName : MATCH_SCORES.wholeWords;
+    }
+    return words[0].startsWith(terms[0]) ? MATCH_SCORES.nameStart : MATCH_SCORES.wordStarts;
+}
+
+/** When only an alternate name matches, it is appended, so the hiker sees why the place is listed. */
+function matchNames(
+    { spot, alternateNames }: SearchCandidate,
+    terms: string[],
+): { name: string; score: number } {
+    const score = getMatchScore(spot.name, terms);
+    const alternate = maxBy(
+        alternateNames.map((name) => ({
+            name: `${spot.name} (${name})`,
+            score: getMatchScore(name, terms) - ALTERNATE_NAME_PENALTY,
+        })),
+        'score',
+    );
+    if (!alternate || alternate.score <= score) {
+        return { name: spot.name, score };
+    }
+    const isAppended =
+        score === MATCH_SCORES.none && alternate.name.length <= MAX_PLACE_NAME_LENGTH;
+    return { name: isAppended ? alternate.name : spot.name, score: alternate.score };
+}
+
+function getProximityScore(distanceM: number): number {
+    const decadeCount = Math.log10(MAX_PROXIMITY_DISTANCE_M / (distanceM + 5000));
+    return PROXIMITY_SCORE_PER_DECADE * Math.max(0, decadeCount);
+}
+
+/** Returns each candidate once, best first: by match, prominence and distance from `center`. */
+export function rankCandidates(
+    candidates: SearchCandidate[],
+    terms: string[],
+    center?: Coordinate,
+): Spot[] {
+    const searchedKind = findKindByWord(terms);
+    const results = uniqBy(candidates, ({ spot }) => spot.providerId).map((candidate) => {
+        const { spot, alternateNames } = candidate;
+        const { name, score } = matchNames(candidate, terms);
+        const proximityScore = center ? getProximityScore(getDistanceM(center, spot)) : 0;
+        const isNearbyOfKind = spot.kind === searchedKind && proximityScore > 0;
+        const relevanceScore = isNearbyOfKind
+            ? KIND_WORD_SCORE + 2 * proximityScore
+            : score + getProminence(spot.altM, alternateNames.length);
+        return { spot: { ...spot, name }, score: relevanceScore + proximityScore };
+    });
+    return sortBy(results, ({ score }) => -score).map(({ spot }) => spot);
+}
