@@ -5,7 +5,12 @@ import { generateRoute } from './generateRoute';
 import { PLACES } from './places';
 import { TRAILS } from './trails';
 
-const options = { seed: 'test', waypoints: TRAILS.wank, startTimeMs: 0, hasHeartRate: false };
+const options = {
+    seed: 'test',
+    waypoints: TRAILS.wank,
+    startTimeMs: Date.UTC(2025, 5, 1),
+    hasHeartRate: false,
+};
 
 test('equal options give equal routes', () => {
     expect(generateRoute(options)).toEqual(generateRoute(options));

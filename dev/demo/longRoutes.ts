@@ -6,13 +6,16 @@ import { encodePoints } from '../../src/storage/routeCodec';
 import { generateRoute, type Waypoint } from './generateRoute';
 
 const POINT_COUNT = 10_000;
+const TEMPLATE_START_MS = Date.UTC(2020, 0, 1);
 
 const getTemplate = memoize((waypoints: Waypoint[]) => {
-    const options = { seed: 'long', waypoints, startTimeMs: 0, hasHeartRate: true };
+    const options = { seed: 'long', waypoints, startTimeMs: TEMPLATE_START_MS, hasHeartRate: true };
     const durationSec = (generateRoute({ ...options, intervalSec: 60 }).length - 1) * 60;
     const intervalSec = durationSec / POINT_COUNT;
     const points = generateRoute({ ...options, intervalSec }).slice(0, POINT_COUNT);
-    return { points, route: prepareRoute(points) };
+    // Every copy overwrites `shiftedPoints`: allocating them each time would dominate the seeding.
+    const shiftedPoints = points.map((point) => ({ ...point }));
+    return { points, shiftedPoints, route: prepareRoute(points) };
 });
 
 export function shiftCoordinate({ lat, lon }: Coordinate, shift: Coordinate): Coordinate {
@@ -28,18 +31,16 @@ export function copyLongRoute(
     shift: Coordinate,
     startMs: number,
 ): PreparedRoute {
-    const { points, route } = getTemplate(trail);
+    const { points, shiftedPoints, route } = getTemplate(trail);
     const segments = route.outline.segments.map((segment) =>
         segment.map((coordinate) => shiftCoordinate(coordinate, shift)),
     );
-    const shiftedPoints = points.map(({ lat, lon, altM, timeMs, heartRateBpm, segmentIndex }) => ({
-        lat: lat + shift.lat,
-        lon: lon + shift.lon,
-        altM,
-        timeMs: startMs + (timeMs ?? 0),
-        heartRateBpm,
-        segmentIndex,
-    }));
+    points.forEach(({ lat, lon, timeMs }, index) => {
+        const shiftedPoint = shiftedPoints[index];
+        shiftedPoint.lat = lat + shift.lat;
+        shiftedPoint.lon = lon + shift.lon;
+        shiftedPoint.timeMs = timeMs && timeMs - TEMPLATE_START_MS + startMs;
+    });
     return {
         ...route,
         encodedPoints: encodePoints(shiftedPoints),

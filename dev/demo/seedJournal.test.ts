@@ -1,6 +1,8 @@
 import { subYears } from 'date-fns';
 
+import { analyzeRoute } from '../../src/domain/route/analyzeRoute';
 import { listPlaceSummaries } from '../../src/storage/place.repository';
+import { findRoutePoints } from '../../src/storage/route.repository';
 import { createTestContext } from '../../test/support/testContext';
 import { seedDemoJournal } from './seedDemoJournal';
 import { seedLargeJournal } from './seedLargeJournal';
@@ -52,4 +54,17 @@ test('each hike of the large journal has 10,000 points and 10 photos', async () 
         ),
     );
     expect(rows).toEqual(Array(3).fill({ pointCount: 10_000, photoCount: 10 }));
+});
+
+test('a hike of the large journal has the start and duration of its route', async () => {
+    const context = createTestContext();
+
+    await seedLargeJournal(context, 1);
+
+    const [hike] = await context.journal.read((sql) => sql.getAll('SELECT * FROM hikes'));
+    const points = await context.journal.read((sql) => findRoutePoints(sql, hike.id));
+    expect(analyzeRoute(points).summary).toMatchObject({
+        startAt: hike.startAt,
+        durationSec: hike.durationSec,
+    });
 });
