@@ -99,7 +99,9 @@ describe.each(Object.keys(OPERATIONS))('%s', (operationName) => {
 
                 const expectedFiles = (await listMedia(restarted, hike.id)).flatMap((media) => [
                     `documents/${media.fileUri}`,
-                    ...(media.type === 'photo' ? [`cache/thumbnails/small/${media.id}.jpg.jpg`] : []),
+                    ...(media.type === 'photo'
+                        ? [`cache/thumbnails/small/${media.id}.jpg.jpg`]
+                        : []),
                 ]);
                 expect(listSandboxFiles(sandbox)).toEqual(expectedFiles.sort());
             }

@@ -38,7 +38,9 @@ test('stores the original unchanged under a relative path', async () => {
     await addFiles([await pickPhotoContent(context.sandbox, 'Gipfel ../#1.JPG', content)]);
 
     const [{ id, fileUri }] = await listMedia(context, hike.id);
-    const storedPath = context.sandbox.resolvePath(context.fileStore.documentDirectoryUri + fileUri);
+    const storedPath = context.sandbox.resolvePath(
+        context.fileStore.documentDirectoryUri + fileUri,
+    );
     expect(fileUri).toBe(`journal/attachments/media/${id}.jpg`);
     expect(readFileSync(storedPath)).toEqual(content);
 });

@@ -60,23 +60,28 @@ const TOP_LEFT_CORNERS = [
     [8, 'northeast'],
 ] as const;
 
-test.each(TOP_LEFT_CORNERS)('displays EXIF orientation %d upright', async (orientation, gravity) => {
-    const [width, height] = orientation >= 5 ? [32, 64] : [64, 32];
-    const mark = { create: { width: 16, height: 16, channels: 3, background: 'white' } } as const;
-    const content = await sharp({ create: { width, height, channels: 3, background: 'black' } })
-        .composite([{ input: mark, gravity }])
-        .withMetadata({ orientation })
-        .jpeg()
-        .toBuffer();
+test.each(TOP_LEFT_CORNERS)(
+    'displays EXIF orientation %d upright',
+    async (orientation, gravity) => {
+        const [width, height] = orientation >= 5 ? [32, 64] : [64, 32];
+        const mark = {
+            create: { width: 16, height: 16, channels: 3, background: 'white' },
+        } as const;
+        const content = await sharp({ create: { width, height, channels: 3, background: 'black' } })
+            .composite([{ input: mark, gravity }])
+            .withMetadata({ orientation })
+            .jpeg()
+            .toBuffer();
 
-    const photo = await addContent(content);
+        const photo = await addContent(content);
 
-    const thumbnail = await openThumbnail(photo, 'small');
-    const { data, info } = await thumbnail.raw().toBuffer({ resolveWithObject: true });
-    expect(photo).toMatchObject({ width: 64, height: 32 });
-    expect(info).toMatchObject({ width: 64, height: 32 });
-    expect(data[0]).toBeGreaterThan(200);
-});
+        const thumbnail = await openThumbnail(photo, 'small');
+        const { data, info } = await thumbnail.raw().toBuffer({ resolveWithObject: true });
+        expect(photo).toMatchObject({ width: 64, height: 32 });
+        expect(info).toMatchObject({ width: 64, height: 32 });
+        expect(data[0]).toBeGreaterThan(200);
+    },
+);
 
 test('rebuilds a thumbnail after the cache is emptied', async () => {
     const photo = await addPhoto(context, hike);
