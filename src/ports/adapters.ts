@@ -8,6 +8,7 @@ import type { FilePicker } from './filePicker';
 import type { FileSharer } from './fileSharer';
 import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
+import type { HealthSource } from './healthSource';
 import type { KeyValueStore } from './keyValueStore';
 import type { PlaceIndex } from './placeIndex';
 import type { ThumbnailRenderer } from './thumbnailRenderer';
@@ -17,6 +18,7 @@ export interface ServiceAdapters {
     archiver: Archiver;
     databaseDriver: DatabaseDriver;
     fileStore: FileStore;
+    healthSource: HealthSource;
     keyValueStore: KeyValueStore;
     placeIndex: PlaceIndex;
     thumbnailRenderer: ThumbnailRenderer;

@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+import { createFakeHealthSource } from '../../dev/health/fakeHealthSource';
 import type { ServiceAdapters } from '../../src/ports/adapters';
 import { createNodeArchiver } from './nodeArchiver';
 import { createNodeDatabaseDriver } from './nodeDatabase';
@@ -15,6 +16,7 @@ export function createNodeAdapters(sandbox: Sandbox): ServiceAdapters {
         archiver: createNodeArchiver(sandbox),
         databaseDriver: createNodeDatabaseDriver(sandbox),
         fileStore: createNodeFileStore(sandbox),
+        healthSource: createFakeHealthSource(),
         keyValueStore: createNodeKeyValueStore(sandbox),
         placeIndex: createNodePlaceIndex(sandbox),
         thumbnailRenderer: createNodeThumbnailRenderer(sandbox),
