@@ -10,7 +10,7 @@ const JPEG_QUALITY = 0.8;
 /** The manipulator applies the EXIF orientation when it loads the image. */
 async function resizeImage(imageUri: string, shortEdgePx: number): Promise<string> {
     const context = ImageManipulator.manipulate(imageUri);
-    // The garbage collector does not see the size of a native bitmap, so each is released here.
+    // Releasing frees each bitmap before the next is decoded, without a garbage collection.
     const nativeObjects: { release(): void }[] = [context];
     try {
         const original = await context.renderAsync();
