@@ -11,16 +11,19 @@ import type { Haptics } from './haptics';
 import type { HealthSource } from './healthSource';
 import type { KeyValueStore } from './keyValueStore';
 import type { PlaceIndex } from './placeIndex';
+import type { DocumentInbox, SystemBackup } from './privacy';
 import type { ThumbnailRenderer } from './thumbnailRenderer';
 
 /** The ports that need no screen. Services use these, on the phone and in Node. */
 export interface ServiceAdapters {
     archiver: Archiver;
     databaseDriver: DatabaseDriver;
+    documentInbox: DocumentInbox;
     fileStore: FileStore;
     healthSource: HealthSource;
     keyValueStore: KeyValueStore;
     placeIndex: PlaceIndex;
+    systemBackup: SystemBackup;
     thumbnailRenderer: ThumbnailRenderer;
     /** Resolves with the digest in hexadecimal. */
     computeSha256: (bytes: Uint8Array) => Promise<string>;

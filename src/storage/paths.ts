@@ -10,6 +10,12 @@ export const MEDIA_DIRECTORY = `${ATTACHMENT_DIRECTORY}media/`;
 export const STAGING_DIRECTORY = 'restore/';
 export const PREVIOUS_JOURNAL_DIRECTORY = `${STAGING_DIRECTORY}previous/`;
 
+/** Erasing all data renames the journal's directory to this, and then deletes it. */
+export const ERASED_DIRECTORY = 'erased/';
+
+/** Relative to the cache directory. Holds the copy of the bundled gazetteer. */
+export const GAZETTEER_DIRECTORY = 'gazetteer/';
+
 /** Relative to the cache directory. Holds copies that last for one operation. */
 export const TEMPORARY_DIRECTORY = 'temporary/';
 

@@ -15,10 +15,12 @@ export function createNodeAdapters(sandbox: Sandbox): ServiceAdapters {
     return {
         archiver: createNodeArchiver(sandbox),
         databaseDriver: createNodeDatabaseDriver(sandbox),
+        documentInbox: { deleteCopies: async () => undefined },
         fileStore: createNodeFileStore(sandbox),
         healthSource: createFakeHealthSource(),
         keyValueStore: createNodeKeyValueStore(sandbox),
         placeIndex: createNodePlaceIndex(sandbox),
+        systemBackup: { excludeAppData: async () => undefined },
         thumbnailRenderer: createNodeThumbnailRenderer(sandbox),
         computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         generateId: randomUUID,
