@@ -47,6 +47,12 @@ export interface HealthPermission {
     deniedMetrics: HealthMetric[];
 }
 
+/** Availability and permission together. Here `denied` means that the hiker has been asked. */
+export interface HealthAccess {
+    status: Exclude<HealthAvailability, 'available'> | HealthPermission['status'];
+    deniedMetrics: HealthMetric[];
+}
+
 /** Both stores report some missing values as 0. */
 export function convertZeroToNull(value: number | undefined): number | null {
     return value !== undefined && value > 0 ? value : null;

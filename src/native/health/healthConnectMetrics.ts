@@ -8,7 +8,8 @@ import {
     type RecordResult,
 } from 'react-native-health-connect';
 
-import type { HeartRateSample, TimeInterval } from '../../domain/health/buildWorkoutRoute';
+import type { HeartRateSample } from '../../domain/health/buildWorkoutRoute';
+import { getTimeInterval } from '../../domain/health/candidate';
 import {
     convertZeroToNull,
     type HealthMetric,
@@ -33,14 +34,9 @@ const RECORD_TOLERANCE_MS = 60_000;
 /** Records are selected by start time, and a heart rate record may start before the workout. */
 const HEART_RATE_LOOKBACK_MS = 3_600_000;
 
-function getInterval(workout: Workout): TimeInterval {
-    const startMs = Date.parse(workout.startAt);
-    return { startMs, endMs: startMs + workout.durationSec * 1000 };
-}
-
 /** The origin filter keeps a phone and a watch that both recorded from being added together. */
 function getFilters(workout: Workout, lookbackMs = 0): ReadRecordsOptions {
-    const { startMs, endMs } = getInterval(workout);
+    const { startMs, endMs } = getTimeInterval(workout);
     return {
         timeRangeFilter: {
             operator: 'between',
@@ -79,7 +75,7 @@ async function readTotal<Type extends TotalRecordType>(
     if (total > 0) {
         return total;
     }
-    const { startMs, endMs } = getInterval(workout);
+    const { startMs, endMs } = getTimeInterval(workout);
     const records = await readAllRecords(recordType, getFilters(workout));
     const ownRecords = records.filter((record) => {
         const interval = parseInterval(record as RecordResult<TotalRecordType>);
@@ -116,7 +112,7 @@ export function readEnergyKcal(workout: Workout): Promise<number | null> {
 }
 
 export async function readHeartRateSamples(workout: Workout): Promise<HeartRateSample[]> {
-    const { startMs, endMs } = getInterval(workout);
+    const { startMs, endMs } = getTimeInterval(workout);
     const records = await readAllRecords('HeartRate', getFilters(workout, HEART_RATE_LOOKBACK_MS));
     return records
         .flatMap((record) => record.samples)
