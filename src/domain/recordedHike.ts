@@ -46,14 +46,16 @@ export function mergeRouteFigures(
     };
 }
 
+type LimitedFigures = { durationSec: number | null } & Partial<
+    Record<'distanceM' | 'ascentM' | 'minAltM' | 'maxAltM', number | null>
+>;
+
 /** Returns a message that names the first limit that the figures exceed, or null. */
 export function findLimitViolation(
-    figures: Partial<Pick<RouteFigures, 'distanceM' | 'ascentM' | 'maxAltM'>> & {
-        durationSec: number | null;
-    },
+    figures: LimitedFigures,
     units: UnitSystem = 'metric',
 ): string | null {
-    const { durationSec, distanceM, ascentM, maxAltM } = figures;
+    const { durationSec, distanceM, ascentM, minAltM, maxAltM } = figures;
     if (durationSec !== null && durationSec <= 0) {
         return 'This hike has no duration. A hike must last longer than 0 minutes.';
     }
@@ -66,8 +68,11 @@ export function findLimitViolation(
     if (ascentM && ascentM > MAX_ASCENT_M) {
         return `This hike climbs ${formatAltitude(ascentM, units)}. The limit is ${formatAltitude(MAX_ASCENT_M, units)}.`;
     }
-    if (maxAltM && (maxAltM < MIN_ALTITUDE_M || maxAltM > MAX_ALTITUDE_M)) {
-        return `This hike reaches ${formatAltitude(maxAltM, units)}. Altitude must be between ${formatAltitude(MIN_ALTITUDE_M, units)} and ${formatAltitude(MAX_ALTITUDE_M, units)}.`;
+    const invalidAltM = [maxAltM, minAltM].find(
+        (altM) => altM && (altM < MIN_ALTITUDE_M || altM > MAX_ALTITUDE_M),
+    );
+    if (invalidAltM) {
+        return `This hike reaches ${formatAltitude(invalidAltM, units)}. Altitude must be between ${formatAltitude(MIN_ALTITUDE_M, units)} and ${formatAltitude(MAX_ALTITUDE_M, units)}.`;
     }
     return null;
 }

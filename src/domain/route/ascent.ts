@@ -1,4 +1,5 @@
-const MIN_ALTITUDE_CHANGE_M = 3;
+/** 3 m, less a margin for floating-point error. */
+const MIN_ALTITUDE_CHANGE_M = 3 - 1e-6;
 
 export interface Ascent {
     /** Cumulative, one value per altitude. */

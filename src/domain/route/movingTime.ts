@@ -3,7 +3,9 @@ import type { Segment } from './positions';
 import { hasPlausibleTime, type TimedPoint } from './timestamps';
 
 /** About 0.4 km/h, which is below the speed of a steep climb on switchbacks. */
-const MIN_MOVING_SPEED_MPS = 0.11;
+const MIN_MOVING_SPEED_MPS = 0.12;
+/** About 0.7 km/h. Jitter does not cancel out within one step, so its threshold is higher. */
+const MIN_LONG_STEP_SPEED_MPS = 0.2;
 const WINDOW_MS = 30_000;
 /** A shorter stop is a turn on the spot, or the wait for the next fix. */
 const MIN_STOP_MS = 15_000;
@@ -47,7 +49,8 @@ function classifySteps(points: TimedPoint[]): Uint8Array {
         const lonShift = getMeanShift(lonSums, start, index, end) * lonScale;
         const shiftM = Math.sqrt(latShift * latShift + lonShift * lonShift) * METERS_PER_DEGREE;
         const shiftSec = getMeanShift(timeSums, start, index, end) / 1000;
-        isMoving[index] = shiftM >= MIN_MOVING_SPEED_MPS * shiftSec ? 1 : 0;
+        const minSpeedMps = isLongStep ? MIN_LONG_STEP_SPEED_MPS : MIN_MOVING_SPEED_MPS;
+        isMoving[index] = shiftM >= minSpeedMps * shiftSec ? 1 : 0;
     }
     return isMoving;
 }

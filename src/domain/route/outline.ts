@@ -9,10 +9,12 @@ const MIN_TOLERANCE_M = 3;
 const TOLERANCE_PER_METER = 1 / 2000;
 
 /** Returns the simplified line of an analysis that has at least one point. */
-export function buildOutline({ points, summary }: RouteAnalysis): RouteOutline {
+export function buildOutline(
+    { points, summary }: RouteAnalysis,
+    toleranceM = Math.max(MIN_TOLERANCE_M, summary.distanceM * TOLERANCE_PER_METER),
+): RouteOutline {
     const origin = points[0];
     const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
-    const toleranceM = Math.max(MIN_TOLERANCE_M, summary.distanceM * TOLERANCE_PER_METER);
     const segments = splitSegments(points).map((segmentPoints) => {
         const planePoints = segmentPoints.map(({ lat, lon }) => ({
             x: unwrapLongitude(lon, origin.lon) * lonScale,
