@@ -1,7 +1,8 @@
 import memoize from 'lodash/memoize';
 
 import { getBounds, type Coordinate } from '../../src/domain/geo';
-import { prepareRoute, type PreparedRoute } from '../../src/storage/route.repository';
+import type { PreparedRoute } from '../../src/domain/route/types';
+import { prepareRoute } from '../../src/storage/route.repository';
 import { encodePoints } from '../../src/storage/routeCodec';
 import { generateRoute, type Waypoint } from './generateRoute';
 

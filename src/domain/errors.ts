@@ -17,12 +17,15 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
 
 const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|out of space|enough space/i;
 
-export function getUserMessage(error: unknown): string {
+export function getUserMessage(
+    error: unknown,
+    fallbackMessage = 'Something went wrong on this phone. Please try again.',
+): string {
     if (error instanceof UserFacingError) {
         return error.message;
     }
     if (DISK_FULL_PATTERN.test(String(error))) {
         return 'Not enough storage. Free up some space on your phone and try again.';
     }
-    return 'Something went wrong on this phone. Please try again.';
+    return fallbackMessage;
 }

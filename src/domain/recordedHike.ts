@@ -8,7 +8,7 @@ import {
     MAX_DURATION_SEC,
     MIN_ALTITUDE_M,
 } from './limits';
-import type { RouteSummary } from './route/types';
+import type { PreparedRoute } from './route/types';
 import type { UnitSystem } from './settings';
 
 const ROUTE_FIGURE_NAMES = [
@@ -28,16 +28,23 @@ export interface HikeExtent extends Pick<Hike, 'startAt' | 'durationSec'> {
     bounds: Bounds | null;
 }
 
+/** The hike of the journal that a recording duplicates. */
+export interface HikeMatch {
+    hikeId: string;
+    title: string;
+    hasRoute: boolean;
+}
+
 /** About 500 m, so that two receivers on one short walk still agree. */
 const BOUNDS_MARGIN_DEGREES = 0.005;
 
-/** Takes each figure from `known`, and from the route where `known` has none. */
+/** Takes each figure from `known`, and from `computed` where `known` has none. */
 export function mergeRouteFigures(
     known: Partial<RouteFigures> & Pick<Hike, 'durationSec'>,
-    summary: RouteSummary | null,
+    computed: RouteFigures | null,
 ): RouteFigures {
     const figures = Object.fromEntries(
-        ROUTE_FIGURE_NAMES.map((name) => [name, known[name] ?? summary?.[name] ?? null]),
+        ROUTE_FIGURE_NAMES.map((name) => [name, known[name] ?? computed?.[name] ?? null]),
     ) as RouteFigures;
     const { movingTimeSec } = figures;
     return {
@@ -101,6 +108,17 @@ export function isSameHike(left: HikeExtent, right: HikeExtent): boolean {
         overlapSec >= Math.max(left.durationSec, right.durationSec) / 4 &&
         (!left.bounds || !right.bounds || haveCommonArea(left.bounds, right.bounds))
     );
+}
+
+/** True for two copies of one recording, and for two recordings of one hike. */
+export function isSameRecording(left: PreparedRoute, right: PreparedRoute): boolean {
+    const [leftExtent, rightExtent] = [left, right].map(({ summary, outline: { bounds } }) => {
+        const { startAt, durationSec } = summary;
+        return startAt && durationSec ? { startAt, durationSec, bounds } : null;
+    });
+    return leftExtent && rightExtent
+        ? isSameHike(leftExtent, rightExtent)
+        : left.fingerprint === right.fingerprint;
 }
 
 /** "Morning hike", by the hour of `startAt` in the device's time zone. */

@@ -1,17 +1,18 @@
 import { UserFacingError } from '../domain/errors';
 import { buildHike, type Hike, type NewHike } from '../domain/hike';
-import { findLimitViolation, isSameHike, mergeRouteFigures } from '../domain/recordedHike';
+import {
+    findLimitViolation,
+    isSameHike,
+    mergeRouteFigures,
+    type HikeMatch,
+    type RouteFigures,
+} from '../domain/recordedHike';
+import type { PreparedRoute } from '../domain/route/types';
 import type { SqlExecutor } from '../ports/database';
 import { findHike, insertHike, updateHike } from '../storage/hike.repository';
 import { listMatchCandidates } from '../storage/hikeMatch.repository';
-import { hasRoute, saveRoute, type PreparedRoute } from '../storage/route.repository';
+import { hasRoute, saveRoute } from '../storage/route.repository';
 import type { ServiceContext } from './context';
-
-export interface HikeMatch {
-    hikeId: string;
-    title: string;
-    hasRoute: boolean;
-}
 
 export interface Recording {
     /** Null when unknown, which leaves only the route's fingerprint to match. */
@@ -82,17 +83,22 @@ async function getHikeWithoutRoute(sql: SqlExecutor, hikeId: string): Promise<Hi
 interface RouteAttachment {
     hikeId: string;
     route: PreparedRoute;
+    /** The recording's own totals, which take precedence over those computed from `route`. */
+    importedFigures?: Partial<RouteFigures>;
     healthWorkoutId?: string;
 }
 
 /** Gives a hike its first route. Only the figures that the hike lacks are filled in. */
 export function attachRoute(
     { journal }: ServiceContext,
-    { hikeId, route, healthWorkoutId }: RouteAttachment,
+    { hikeId, route, importedFigures, healthWorkoutId }: RouteAttachment,
 ): Promise<void> {
     return journal.write(async (sql) => {
         const hike = await getHikeWithoutRoute(sql, hikeId);
-        const figures = mergeRouteFigures(hike, route.summary);
+        const figures = mergeRouteFigures(
+            hike,
+            mergeRouteFigures({ ...importedFigures, durationSec: hike.durationSec }, route.summary),
+        );
         assertWithinLimits({ ...hike, ...figures });
         await updateHike(sql, hikeId, {
             ...figures,

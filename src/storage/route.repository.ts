@@ -2,20 +2,10 @@ import type { Bounds } from '../domain/geo';
 import { analyzeRoute } from '../domain/route/analyzeRoute';
 import { buildOutline } from '../domain/route/outline';
 import { splitSegments } from '../domain/route/segments';
-import type { RouteOutline, RoutePoint, RouteSummary } from '../domain/route/types';
+import type { PreparedRoute, RouteOutline, RoutePoint } from '../domain/route/types';
 import type { SqlExecutor } from '../ports/database';
 import { decodePoints, encodePoints } from './routeCodec';
 import { getFirst, IN_JSON_LIST, insertRow } from './sql';
-
-/** A route that is analysed and encoded. It is small enough to keep many in memory. */
-export interface PreparedRoute {
-    pointCount: number;
-    encodedPoints: Uint8Array;
-    outline: RouteOutline;
-    summary: RouteSummary;
-    /** Equal for two copies of one recording, whichever file or app they came from. */
-    fingerprint: string;
-}
 
 /** Does the slow part of storing a route, so call it outside the transaction. */
 export function prepareRoute(points: readonly RoutePoint[]): PreparedRoute {

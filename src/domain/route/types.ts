@@ -43,3 +43,13 @@ export interface RouteAnalysis {
     movingTimesSec: Float64Array | null;
     summary: RouteSummary;
 }
+
+/** A route that is analysed and encoded. It is small enough to keep many in memory. */
+export interface PreparedRoute {
+    pointCount: number;
+    encodedPoints: Uint8Array;
+    outline: RouteOutline;
+    summary: RouteSummary;
+    /** Equal for two copies of one recording, whichever file or app they came from. */
+    fingerprint: string;
+}

@@ -1,0 +1,137 @@
+import {
+    CancellationError,
+    getUserMessage,
+    throwIfCancelled,
+    UserFacingError,
+} from '../domain/errors';
+import { REFUSALS } from '../domain/gpx/refusals';
+import {
+    findPositionViolation,
+    findTrackTitle,
+    getFallbackTitle,
+    getStatedFigures,
+    getTrackNotes,
+} from '../domain/gpx/trackFields';
+import type { GpxFileReview, GpxHike, GpxRefusedTrack } from '../domain/gpx/review';
+import type { GpxDocument, GpxTrack } from '../domain/gpx/types';
+import { convertWaypoint } from '../domain/gpx/waypoints';
+import type { TaskOptions } from '../domain/progress';
+import { findLimitViolation, isSameRecording, mergeRouteFigures } from '../domain/recordedHike';
+import type { PickedFile } from '../ports/filePicker';
+import { prepareRoute } from '../storage/route.repository';
+import type { ServiceContext } from './context';
+import { readGpxFile } from './gpxFile.service';
+import { findMatchingHike } from './recordedHike.service';
+import { createYielder } from './scheduling';
+import { getSettings } from './settings.service';
+
+async function reviewTrack(
+    context: ServiceContext,
+    track: GpxTrack,
+    givenTitle: string | null,
+    fileName: string,
+): Promise<GpxHike | GpxRefusedTrack> {
+    const positionViolation = findPositionViolation(track);
+    if (positionViolation) {
+        return {
+            title: givenTitle ?? getFallbackTitle(fileName, null),
+            message: positionViolation,
+        };
+    }
+    const route = prepareRoute(track.points);
+    const { summary } = route;
+    const { startAt, durationSec } = summary;
+    const title = givenTitle ?? getFallbackTitle(fileName, startAt);
+    const statedFigures = getStatedFigures(track, summary);
+    const figures = {
+        ...statedFigures,
+        ...mergeRouteFigures({ ...statedFigures, durationSec: durationSec ?? 0 }, summary),
+    };
+    const { units } = await getSettings(context);
+    const limitViolation = findLimitViolation({ ...summary, ...figures }, units);
+    if (limitViolation) {
+        return { title, message: limitViolation };
+    }
+    return {
+        key: context.generateId(),
+        title,
+        notes: getTrackNotes(track),
+        figures,
+        route,
+        invalidPointCount: track.invalidPointCount,
+        journalMatch: await findMatchingHike(context, { startAt, durationSec, route }),
+        isRepeat: false,
+    };
+}
+
+async function reviewDocument(
+    context: ServiceContext,
+    document: GpxDocument,
+    fileName: string,
+    signal: AbortSignal | undefined,
+): Promise<GpxFileReview> {
+    if (document.tracks.length + document.waypoints.length === 0) {
+        throw new UserFacingError(REFUSALS.noContent);
+    }
+    const yieldToScreen = createYielder();
+    const results: (GpxHike | GpxRefusedTrack)[] = [];
+    for (const track of document.tracks) {
+        throwIfCancelled(signal);
+        results.push(await reviewTrack(context, track, findTrackTitle(track, document), fileName));
+        await yieldToScreen();
+    }
+    return {
+        fileName,
+        errorMessage: null,
+        hikes: results.filter((result) => 'route' in result),
+        refusedTracks: results.filter((result) => 'message' in result),
+        waypoints: document.waypoints.map(convertWaypoint),
+    };
+}
+
+async function reviewFile(
+    context: ServiceContext,
+    file: PickedFile,
+    options: TaskOptions,
+): Promise<GpxFileReview> {
+    try {
+        const document = await readGpxFile(context, file, options);
+        return await reviewDocument(context, document, file.name, options.signal);
+    } catch (error) {
+        if (error instanceof CancellationError) {
+            throw error;
+        }
+        const errorMessage = getUserMessage(error, REFUSALS.unreadable);
+        return { fileName: file.name, errorMessage, hikes: [], refusedTracks: [], waypoints: [] };
+    }
+}
+
+/** Finds the hikes and waypoints of each file, and stores nothing. A bad file stops no other. */
+export async function reviewGpxFiles(
+    context: ServiceContext,
+    files: PickedFile[],
+    { signal, onProgress }: TaskOptions = {},
+): Promise<GpxFileReview[]> {
+    const reviews: GpxFileReview[] = [];
+    const earlierHikes: GpxHike[] = [];
+    const yieldToScreen = createYielder();
+    for (const [fileIndex, file] of files.entries()) {
+        const review = await reviewFile(context, file, {
+            signal,
+            onProgress: ({ completedCount, totalCount }) =>
+                onProgress?.({
+                    completedCount: fileIndex + completedCount / totalCount,
+                    totalCount: files.length,
+                    label: `Reading ${file.name}`,
+                }),
+        });
+        for (const hike of review.hikes) {
+            hike.isRepeat = earlierHikes.some(({ route }) => isSameRecording(route, hike.route));
+            earlierHikes.push(hike);
+            await yieldToScreen();
+        }
+        throwIfCancelled(signal);
+        reviews.push(review);
+    }
+    return reviews;
+}
