@@ -21,7 +21,11 @@ const untranspiledPackages = [
     'pbf',
 ];
 
+/** Jest's default pattern misses the .mjs files that the d3 packages ship. */
+const moduleTransform = { '\\.mjs$': 'babel-jest' };
+
 const sharedOptions = {
+    transform: { '\\.[jt]sx?$': 'babel-jest', ...moduleTransform },
     transformIgnorePatterns: [
         `/node_modules/(?!(${untranspiledPackages.join('|')}))`,
         '/node_modules/react-native-reanimated/plugin/',
@@ -52,6 +56,7 @@ module.exports = {
             ...sharedOptions,
             displayName: 'phone',
             preset: 'jest-expo/ios',
+            transform: moduleTransform,
             resolver: 'react-native-worklets/jest/resolver.js',
             setupFiles: ['react-native-gesture-handler/jestSetup.js'],
             testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
