@@ -1,10 +1,10 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { generateRoute } from '../../dev/demo/generateRoute';
 import { TRAILS } from '../../dev/demo/trails';
 import { addHike, addPlace } from '../../test/support/builders';
-import { addPhoto, addVideo, listSandboxFiles } from '../../test/support/mediaBuilders';
+import { addPhoto, addVideo } from '../../test/support/mediaBuilders';
 import { createTestContext } from '../../test/support/testContext';
 import { prepareRoute, saveRoute } from '../storage/route.repository';
 import { eraseAllData, getStorageSummary } from './privacy.service';
@@ -44,8 +44,14 @@ async function restartApp({ sandbox }) {
     return context;
 }
 
+function listFiles({ rootDirectory }) {
+    return readdirSync(rootDirectory, { recursive: true, encoding: 'utf8' }).filter((file) =>
+        statSync(path.join(rootDirectory, file)).isFile(),
+    );
+}
+
 async function getRemainingData(context) {
-    const files = listSandboxFiles(context.sandbox);
+    const files = listFiles(context.sandbox);
     const readFile = (file) => readFileSync(path.join(context.sandbox.rootDirectory, file));
     return {
         hikeCount: (await getStorageSummary(context)).hikes.count,
@@ -88,7 +94,7 @@ describe('erasing all data', () => {
 
         await eraseAllData(context);
 
-        expect(listSandboxFiles(context.sandbox)).toEqual(['cache/gazetteer/places.db']);
+        expect(listFiles(context.sandbox)).toEqual(['cache/gazetteer/places.db']);
     });
 
     test('resets the settings to those of a fresh install', async () => {
