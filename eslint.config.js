@@ -32,6 +32,23 @@ const missingInHermes = [
     { object: 'Array', property: 'fromAsync' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement this method.' }));
 
+const NETWORK_MESSAGE = 'The app makes no network request. See docs/privacy.md.';
+const networkGlobals = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const networkFunctionPattern = '/download|upload|geocode|sendBeacon|^fetchBaseQuery$/i';
+
+/** `allowedFunction` names one function that matches the pattern and uses no network. */
+function listNetworkSyntax(allowedFunction = 'none') {
+    const isNetworkFunction = `[name=${networkFunctionPattern}][name!='${allowedFunction}']`;
+    return [
+        `:matches(CallExpression, NewExpression) > Identifier.callee${isNetworkFunction}`,
+        `:matches(CallExpression, NewExpression) > MemberExpression.callee > Identifier.property${isNetworkFunction}`,
+        `ImportSpecifier > Identifier.imported${isNetworkFunction}`,
+        `ImportDeclaration[source.value='expo/fetch']`,
+        `Property[key.name='uri'] > Literal[value=/^https?:/]`,
+        `JSXAttribute > Literal[value=/^https?:/]`,
+    ].map((selector) => ({ selector, message: NETWORK_MESSAGE }));
+}
+
 module.exports = defineConfig([
     { ignores: ['build', 'dev/dist', 'dev/.devices', 'ios', 'android', '**/.expo'] },
     expoConfig,
@@ -76,8 +93,25 @@ module.exports = defineConfig([
                     ],
                 },
             ],
-            'no-restricted-properties': ['error', ...missingInHermes],
-            'no-restricted-globals': ['error', 'WebAssembly', 'Buffer'],
+            'no-restricted-properties': [
+                'error',
+                ...missingInHermes,
+                ...networkGlobals.map((property) => ({ property, message: NETWORK_MESSAGE })),
+            ],
+            'no-restricted-globals': [
+                'error',
+                'WebAssembly',
+                'Buffer',
+                ...networkGlobals.map((name) => ({ name, message: NETWORK_MESSAGE })),
+            ],
+            'no-restricted-syntax': ['error', ...listNetworkSyntax()],
+            // A log could carry journal content into the system's diagnostics.
+            'no-console': 'error',
         },
+    },
+    {
+        // `Asset.downloadAsync` copies the gazetteer out of the app's own bundle.
+        files: ['src/native/placeIndex.ts'],
+        rules: { 'no-restricted-syntax': ['error', ...listNetworkSyntax('downloadAsync')] },
     },
 ]);
