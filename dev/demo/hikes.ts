@@ -1,3 +1,7 @@
+import { endOfYesterday } from 'date-fns/endOfYesterday';
+import { parse } from 'date-fns/parse';
+import { subYears } from 'date-fns/subYears';
+
 import type { HikeSource } from '../../src/domain/hike';
 import type { Waypoint } from './generateRoute';
 import type { Scenery } from './landscape/drawLandscape';
@@ -277,3 +281,9 @@ export const DEMO_HIKES: DemoHike[] = [
 
 /** Saved places that no hike has reached. */
 export const PLANNED_PLACES = [PLACES.alpspitze, PLACES.watzmann];
+
+export function getStartTime({ start, yearsAgo }: DemoHike): Date {
+    const latestTime = endOfYesterday();
+    const startTime = parse(start, 'MM-dd HH:mm', latestTime);
+    return subYears(startTime, yearsAgo + (startTime > latestTime ? 1 : 0));
+}

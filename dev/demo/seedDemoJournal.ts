@@ -1,5 +1,3 @@
-import { endOfYesterday, parse, subYears } from 'date-fns';
-
 import { buildHike, type Hike } from '../../src/domain/hike';
 import { buildPlace } from '../../src/domain/place';
 import type { ServiceContext } from '../../src/services/context';
@@ -11,15 +9,15 @@ import { insertPlace } from '../../src/storage/place.repository';
 import { savePlaceLink } from '../../src/storage/placeLink.repository';
 import { prepareRoute } from '../../src/storage/route.repository';
 import { generateRoute } from './generateRoute';
-import { DEMO_HIKES, PLANNED_PLACES, type DemoHike, type RecordedDemoHike } from './hikes';
+import {
+    DEMO_HIKES,
+    getStartTime,
+    PLANNED_PLACES,
+    type DemoHike,
+    type RecordedDemoHike,
+} from './hikes';
 import { getDemoPicture, writePhotoFile } from './photos';
 import { findPlacesOnTrail, type DemoPlace } from './places';
-
-function getStartTime({ start, yearsAgo }: DemoHike): Date {
-    const latestTime = endOfYesterday();
-    const startTime = parse(start, 'MM-dd HH:mm', latestTime);
-    return subYears(startTime, yearsAgo + (startTime > latestTime ? 1 : 0));
-}
 
 async function addRecordedHike(context: ServiceContext, demoHike: RecordedDemoHike): Promise<Hike> {
     const { title, notes, source, trail } = demoHike;
