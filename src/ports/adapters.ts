@@ -37,6 +37,9 @@ export interface Adapters extends ServiceAdapters {
     filePicker: FilePicker;
     fileSharer: FileSharer;
     haptics: Haptics;
+    hideSplashScreen: () => void;
+    /** Sends Android's back button to `onPress` until the returned function is called. */
+    interceptBackButton: (onPress: () => void) => () => void;
     openSystemSettings: () => Promise<void>;
     DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,0 +1,51 @@
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { useFieldStyles } from './fields.style';
+
+export interface FieldProps {
+    label: string;
+    errorMessage?: string;
+    hint?: string;
+}
+
+/** The label above an input, and its error or hint below. */
+export function Field({
+    label,
+    errorMessage,
+    hint,
+    children,
+}: PropsWithChildren<FieldProps>): ReactElement {
+    const styles = useFieldStyles();
+    return (
+        <View style={styles.field}>
+            <AppText variant="labelBold" color="textSecondary">
+                {label}
+            </AppText>
+            {children}
+            {errorMessage ? (
+                <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+                    {errorMessage}
+                </AppText>
+            ) : null}
+            {hint && !errorMessage ? (
+                <AppText variant="caption" color="textSecondary">
+                    {hint}
+                </AppText>
+            ) : null}
+        </View>
+    );
+}
+
+/** Inputs side by side, in equal columns. */
+export function FieldRow({ children }: PropsWithChildren): ReactElement {
+    const styles = useFieldStyles();
+    return (
+        <View style={styles.row}>
+            {Children.map(children, (child) => (
+                <View style={styles.column}>{child}</View>
+            ))}
+        </View>
+    );
+}

@@ -1,0 +1,76 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Ridgelines } from './Ridgelines';
+import { useStateStyles } from './states.style';
+
+interface MessageCardProps extends PropsWithChildren {
+    title: string;
+    message: string;
+    /** Shown in place of the ridgeline illustration, for a compact card. */
+    icon?: IconName;
+}
+
+/** An empty state or an explanation. Its children are the next actions. */
+export function MessageCard({ title, message, icon, children }: MessageCardProps): ReactElement {
+    const styles = useStateStyles();
+    return (
+        <Card isFlush>
+            {!icon && (
+                <View style={styles.illustration}>
+                    <Ridgelines />
+                </View>
+            )}
+            <View style={styles.messageBody}>
+                {icon && (
+                    <View style={styles.messageIcon}>
+                        <Icon name={icon} size={28} color="tint" />
+                    </View>
+                )}
+                <AppText
+                    role="heading"
+                    variant={icon ? 'heading' : 'title'}
+                    style={styles.centeredText}
+                >
+                    {title}
+                </AppText>
+                <AppText color="textSecondary" style={styles.centeredText}>
+                    {message}
+                </AppText>
+                {children ? <View style={styles.messageActions}>{children}</View> : null}
+            </View>
+        </Card>
+    );
+}
+
+interface ErrorCardProps extends PropsWithChildren {
+    title: string;
+    error: { message?: string };
+    onRetry: () => void;
+}
+
+export function ErrorCard({ title, error, onRetry, children }: ErrorCardProps): ReactElement {
+    return (
+        <MessageCard icon="alert-circle-outline" title={title} message={error.message ?? ''}>
+            <Button label="Try again" onPress={onRetry} />
+            {children}
+        </MessageCard>
+    );
+}
+
+/** A failure that stays beside the input that caused it. */
+export function ErrorNotice({ message }: { message: string }): ReactElement {
+    const styles = useStateStyles();
+    return (
+        <Card isFlush accessible role="alert" style={styles.notice}>
+            <Icon name="alert-circle-outline" color="danger" />
+            <AppText variant="label" color="danger" style={styles.noticeText}>
+                {message}
+            </AppText>
+        </Card>
+    );
+}
