@@ -51,6 +51,14 @@ export interface HikeOverview {
     places: LinkedPlace[];
 }
 
+/** The position of a hike in the list, which is ordered by these two fields. */
+export type HikeCursor = Pick<Hike, 'startAt' | 'id'>;
+
+export interface JournalTotals {
+    hikeCount: number;
+    distanceM: number | null;
+}
+
 export function buildHike(id: string, fields: NewHike): Hike {
     const now = new Date().toISOString();
     return {

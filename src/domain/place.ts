@@ -43,6 +43,20 @@ export interface PlaceSummary extends Place {
     reached: boolean;
 }
 
+export interface PlaceVisit {
+    hikeId: string;
+    title: string;
+    startAt: string;
+    distanceM: number | null;
+    reached: boolean;
+}
+
+export interface PlaceDetail {
+    place: Place;
+    /** Newest first. */
+    visits: PlaceVisit[];
+}
+
 export function buildPlace(id: string, spot: Spot, notes = ''): Place {
     const { name, kind, lat, lon, altM, providerId } = spot;
     return {

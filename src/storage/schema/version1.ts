@@ -26,6 +26,7 @@ CREATE TABLE hikes (
     foldedNotes TEXT NOT NULL
 ) STRICT;
 CREATE INDEX hikesByStart ON hikes (startAt, id);
+CREATE INDEX hikesByDistance ON hikes (distanceM);
 CREATE INDEX hikesByCover ON hikes (coverMediaId);
 CREATE INDEX hikesByFingerprint ON hikes (importFingerprint);
 

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { RowGroup } from '../Common/Card';
+import { TabHeader } from '../Common/Header';
+import { GroupHeading } from '../Common/Heading';
+import { ListRow } from '../Common/ListRow';
+import { Screen, ScrollContent } from '../Common/Screen';
+import { UnitsRow } from './UnitsRow';
+
+export function SettingsScreen(): ReactElement {
+    const navigation = useNavigation();
+    return (
+        <Screen header={<TabHeader title="Settings" />}>
+            <ScrollContent>
+                <GroupHeading title="Display" />
+                <RowGroup>
+                    <UnitsRow />
+                </RowGroup>
+                <GroupHeading title="Your data" />
+                <RowGroup>
+                    <ListRow
+                        icon="file-import-outline"
+                        title="Import GPX files"
+                        onPress={() => navigation.navigate('GpxImport', {})}
+                    />
+                </RowGroup>
+            </ScrollContent>
+        </Screen>
+    );
+}

@@ -1,0 +1,34 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+
+import { HikeDetailScreen } from '../components/HikeDetail/HikeDetailScreen';
+import { HikeEditorScreen } from '../components/HikeEditor/HikeEditorScreen';
+import { PlaceDetailScreen } from '../components/Places/PlaceDetailScreen';
+import { PlaceEditorScreen } from '../components/Places/PlaceEditorScreen';
+import { useColors } from '../providers/ThemeProvider';
+import { buildNavigationTheme } from '../theme/libraryThemes';
+import { Tabs } from './Tabs';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** Every screen is a card: on iOS a modal presentation would cover the sheets and toasts. */
+export function RootNavigator(): ReactElement {
+    const colors = useColors();
+    const theme = useMemo(() => buildNavigationTheme(colors), [colors]);
+    return (
+        <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+            <BottomSheetModalProvider>
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                    <Stack.Screen name="Tabs" component={Tabs} />
+                    <Stack.Screen name="HikeDetail" component={HikeDetailScreen} />
+                    <Stack.Screen name="HikeEditor" component={HikeEditorScreen} />
+                    <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+                    <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
+                </Stack.Navigator>
+            </BottomSheetModalProvider>
+        </NavigationContainer>
+    );
+}

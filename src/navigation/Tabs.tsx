@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { HikeListScreen } from '../components/HikeList/HikeListScreen';
+import { PlaceListScreen } from '../components/Places/PlaceListScreen';
+import { SettingsScreen } from '../components/Settings/SettingsScreen';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function Tabs(): ReactElement {
+    return (
+        <Tab.Navigator
+            tabBar={(props) => <TabBar {...props} />}
+            screenOptions={{ headerShown: false }}
+        >
+            <Tab.Screen name="Hikes" component={HikeListScreen} />
+            <Tab.Screen name="Places" component={PlaceListScreen} />
+            <Tab.Screen name="Settings" component={SettingsScreen} />
+        </Tab.Navigator>
+    );
+}

@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Coordinate } from '../domain/geo';
+
+export type TabParamList = {
+    Hikes: undefined;
+    Map: { placeId?: string } | undefined;
+    Places: undefined;
+    Stats: undefined;
+    Settings: undefined;
+};
+
+export type RootStackParamList = {
+    Tabs: NavigatorScreenParams<TabParamList> | undefined;
+    HikeDetail: { hikeId: string };
+    HikeEditor: { hikeId?: string; focus?: 'notes' | 'places' };
+    PlaceDetail: { placeId: string };
+    /** `coordinate` is a point picked on the map, which the form shows read-only. */
+    PlaceEditor: { placeId?: string; coordinate?: Coordinate };
+    GpxImport: { hikeId?: string };
+    HealthImport: { hikeId?: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+    RootStackParamList,
+    Name
+>;
+
+declare global {
+    namespace ReactNavigation {
+        interface RootParamList extends RootStackParamList {}
+    }
+}

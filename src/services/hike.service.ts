@@ -1,0 +1,54 @@
+import { UserFacingError } from '../domain/errors';
+import { buildHike } from '../domain/hike';
+import { FIGURE_NAMES, type HikeChanges } from '../domain/input/hikeForm';
+import { deleteHikeRow, findHike, insertHike, updateHike } from '../storage/hike.repository';
+import { replacePlaceLinks } from '../storage/placeLink.repository';
+import type { ServiceContext } from './context';
+
+/** Stores a manual hike and returns its id. */
+export async function createHike(
+    { journal, generateId }: ServiceContext,
+    { title, startAt, durationSec, placeLinks = [], ...fields }: HikeChanges,
+): Promise<string> {
+    if (!title || !startAt || !durationSec) {
+        throw new Error('createHike requires title, startAt and durationSec.');
+    }
+    const hike = buildHike(generateId(), {
+        ...fields,
+        title,
+        startAt,
+        durationSec,
+        source: 'manual',
+    });
+    await journal.write(async (sql) => {
+        await insertHike(sql, hike);
+        await replacePlaceLinks(sql, hike.id, placeLinks);
+    });
+    return hike.id;
+}
+
+/** Applies `changes`. Changing a figure of an imported hike sets `edited`. */
+export function editHike(
+    { journal }: ServiceContext,
+    { hikeId, changes }: { hikeId: string; changes: HikeChanges },
+): Promise<void> {
+    const { placeLinks, ...fields } = changes;
+    return journal.write(async (sql) => {
+        const hike = await findHike(sql, hikeId);
+        if (!hike) {
+            throw new UserFacingError('This hike is no longer in your journal.');
+        }
+        const hasChangedFigure = [...FIGURE_NAMES, 'durationSec' as const].some(
+            (name) => fields[name] !== undefined,
+        );
+        const edited = hike.edited || (hasChangedFigure && hike.source !== 'manual');
+        await updateHike(sql, hikeId, { ...fields, edited });
+        if (placeLinks) {
+            await replacePlaceLinks(sql, hikeId, placeLinks);
+        }
+    });
+}
+
+export function deleteHike({ journal }: ServiceContext, hikeId: string): Promise<void> {
+    return journal.write((sql) => deleteHikeRow(sql, hikeId));
+}
