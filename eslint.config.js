@@ -68,6 +68,10 @@ module.exports = defineConfig([
         ignores: testFiles,
         rules: {
             '@typescript-eslint/no-explicit-any': 'error',
+            '@typescript-eslint/no-empty-object-type': [
+                'error',
+                { allowInterfaces: 'with-single-extends' },
+            ],
             '@typescript-eslint/explicit-function-return-type': [
                 'error',
                 { allowExpressions: true },

@@ -40,6 +40,8 @@ const sharedOptions = {
 };
 
 module.exports = {
+    // RTK Query's cache expiry timers outlive a rendered app by a minute.
+    forceExit: true,
     testTimeout: 120_000,
     projects: [
         {
@@ -57,6 +59,10 @@ module.exports = {
             displayName: 'phone',
             preset: 'jest-expo/ios',
             transform: moduleTransform,
+            setupFilesAfterEnv: [
+                ...sharedOptions.setupFilesAfterEnv,
+                '<rootDir>/test/support/setupPhone.ts',
+            ],
             resolver: 'react-native-worklets/jest/resolver.js',
             setupFiles: ['react-native-gesture-handler/jestSetup.js'],
             testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],

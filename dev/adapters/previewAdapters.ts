@@ -1,0 +1,89 @@
+import { computeSha256 } from '../../src/native/sha256';
+import type { Adapters } from '../../src/ports/adapters';
+import type { Database } from '../../src/ports/database';
+import type { FileStore } from '../../src/ports/fileStore';
+import { createRemotePort, type Device } from '../device';
+import { createFakeHealthSource } from '../health/fakeHealthSource';
+import { chooseFiles, downloadFile } from './browserFiles';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { previewDialogs } from './previewDialogs';
+
+function doNothing(): void {}
+
+function createRemoteFileStore(device: Device): FileStore {
+    return {
+        ...createRemotePort<FileStore>(device, 'fileStore', [
+            'getFreeSpaceBytes',
+            'getFileSize',
+            'hasDirectory',
+            'listDirectory',
+            'createDirectory',
+            'readBytes',
+            'appendToFile',
+            'copyFile',
+            'moveEntry',
+            'deleteEntry',
+        ]),
+        documentDirectoryUri: `${device.rootUri}documents/`,
+        cacheDirectoryUri: `${device.rootUri}cache/`,
+    };
+}
+
+async function openRemoteDatabase(
+    device: Device,
+    directoryUri: string,
+    fileName: string,
+): Promise<Database> {
+    const portName = await device.callMethod<string>('connections', 'openDatabase', [
+        directoryUri,
+        fileName,
+    ]);
+    return createRemotePort<Database>(device, portName, ['execute', 'run', 'getAll', 'close']);
+}
+
+export function createPreviewAdapters(device: Device): Adapters {
+    return {
+        platform: 'ios',
+        databaseDriver: {
+            openDatabase: (directoryUri, fileName) =>
+                openRemoteDatabase(device, directoryUri, fileName),
+        },
+        fileStore: createRemoteFileStore(device),
+        keyValueStore: createRemotePort(device, 'keyValueStore', ['getItem', 'setItem', 'clear']),
+        placeIndex: createRemotePort(device, 'placeIndex', [
+            'findNearbyPlaces',
+            'searchPlaces',
+            'getInfo',
+        ]),
+        archiver: createRemotePort(device, 'archiver', [
+            'createArchive',
+            'listEntries',
+            'extractEntries',
+            'getExtractedFraction',
+            'cancelOperation',
+        ]),
+        documentInbox: createRemotePort(device, 'documentInbox', ['deleteCopies']),
+        systemBackup: createRemotePort(device, 'systemBackup', ['excludeAppData']),
+        thumbnailRenderer: createRemotePort(device, 'thumbnailRenderer', [
+            'resizeImage',
+            'extractVideoFrame',
+        ]),
+        healthSource: createFakeHealthSource(),
+        computeSha256,
+        generateId: () => crypto.randomUUID(),
+        dialogs: previewDialogs,
+        filePicker: { pickFiles: ({ allowsMultiple }) => chooseFiles(device, { allowsMultiple }) },
+        fileSharer: { shareFile: downloadFile },
+        haptics: { playSelection: doNothing, playSuccess: doNothing, playError: doNothing },
+        hideSplashScreen: doNothing,
+        interceptBackButton: () => doNothing,
+        async openSystemSettings() {
+            await previewDialogs.requestConfirmation({
+                title: 'System settings',
+                message: 'On a phone, this opens Ridgebook’s page in the system settings.',
+                confirmLabel: 'OK',
+            });
+        },
+        DateTimePicker: PreviewDateTimePicker,
+    };
+}

@@ -1,0 +1,49 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>Ridgebook</title>
+        <link rel="icon" href="data:," />
+        <style>
+            html {
+                height: 100%;
+                display: flex;
+                color-scheme: light dark;
+                background: light-dark(#c9d4d1, #070c0d);
+            }
+            /* The transform makes the body contain modals, which have a fixed position. */
+            body {
+                width: 100%;
+                height: 100%;
+                margin: auto;
+                overflow: clip;
+                transform: translateZ(0);
+            }
+            #root {
+                display: flex;
+                height: 100%;
+            }
+            * {
+                scrollbar-width: none;
+            }
+            input,
+            textarea {
+                outline: none;
+            }
+            @media (min-width: 500px) {
+                body {
+                    width: 390px;
+                    height: min(844px, 100%);
+                    border-radius: 40px;
+                    box-shadow:
+                        0 0 0 8px #1b2528,
+                        0 24px 64px #0005;
+                }
+            }
+        </style>
+    </head>
+    <body>
+        <div id="root"></div>
+    </body>
+</html>

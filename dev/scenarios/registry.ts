@@ -1,0 +1,6 @@
+import { JOURNAL_SCENARIOS } from './journal';
+import type { Scenario } from './scenario';
+
+export const SCENARIOS: Record<string, Scenario | undefined> = {
+    ...JOURNAL_SCENARIOS,
+};

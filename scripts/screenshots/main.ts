@@ -1,0 +1,72 @@
+import { mkdirSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import type { Page } from 'playwright-core';
+
+import { launchPreviewBrowser } from '../../test/support/browser';
+import { deleteTemporaryDirectories } from '../../test/support/testContext';
+import type { ScreenshotTour } from './screenshot';
+
+const TOUR_DIRECTORY = path.resolve('scripts/screenshots/tours');
+const ANIMATION_MS = 700;
+const THEME_CHANGE_MS = 300;
+
+const { values: options, positionals: namePrefixes } = parseArgs({
+    allowPositionals: true,
+    options: {
+        width: { type: 'string', default: '390' },
+        'font-scale': { type: 'string', default: '1' },
+        'pixel-ratio': { type: 'string', default: '1' },
+        output: { type: 'string', default: 'screenshots' },
+    },
+});
+
+async function loadTours(): Promise<ScreenshotTour[]> {
+    const modules: { TOURS: ScreenshotTour[] }[] = await Promise.all(
+        readdirSync(TOUR_DIRECTORY).map((fileName) => import(`./tours/${fileName}`)),
+    );
+    return modules
+        .flatMap((module) => module.TOURS)
+        .filter(
+            (tour) =>
+                namePrefixes.length === 0 ||
+                namePrefixes.some((prefix) => tour.name.startsWith(prefix)),
+        );
+}
+
+async function captureBothThemes(page: Page, name: string): Promise<void> {
+    await page.waitForTimeout(ANIMATION_MS);
+    await page.screenshot({ path: path.join(options.output, `${name}.light.png`) });
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await page.waitForTimeout(THEME_CHANGE_MS);
+    await page.screenshot({ path: path.join(options.output, `${name}.dark.png`) });
+    await page.emulateMedia({ colorScheme: 'light' });
+    console.log(name);
+}
+
+async function captureScreenshots(): Promise<void> {
+    mkdirSync(options.output, { recursive: true });
+    const browser = await launchPreviewBrowser();
+    for (const { name, scenario, visitStates } of await loadTours()) {
+        try {
+            const page = await browser.openPage({
+                scenario,
+                width: Number(options.width),
+                fontScale: Number(options['font-scale']),
+                pixelRatio: Number(options['pixel-ratio']),
+            });
+            await visitStates(page, (stateName) => captureBothThemes(page, `${name}-${stateName}`));
+        } catch (error) {
+            console.error(`Tour ${name} failed:`, error);
+            process.exitCode = 1;
+        }
+        await browser.closePages();
+        browser
+            .takeViolations()
+            .forEach((violation) => console.error(`Tour ${name}: ${violation}`));
+    }
+    await browser.close();
+    await deleteTemporaryDirectories();
+}
+
+void captureScreenshots();
