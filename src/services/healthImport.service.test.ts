@@ -98,6 +98,7 @@ describe('an imported hike', () => {
     test.each([
         [{ activity: 'hiking' }, 'Morning hike'],
         [{ activity: 'walking' }, 'Morning walk'],
+        [{ title: '2025-05-14 08:00' }, 'Morning hike'],
         [{ title: 'Wank\nloop' }, 'Wank loop'],
         [{ title: 'x'.repeat(200) }, `${'x'.repeat(119)}…`],
         [{ title: '🥾'.repeat(100) }, `${'🥾'.repeat(59)}…`],
@@ -219,6 +220,12 @@ describe('attachWorkoutRoute', () => {
         const hike = await attachToManualHike(buildRecordedWorkout());
 
         expect(hike).toMatchObject({ distanceM: 4000, ascentM: expect.closeTo(300, -1) });
+    });
+
+    test('prefers the ascent of the workout to the computed one', async () => {
+        const hike = await attachToManualHike(buildRecordedWorkout({ details: { ascentM: 345 } }));
+
+        expect(hike.ascentM).toBe(345);
     });
 
     test('links the workout, which takes it off the import list', async () => {

@@ -1,7 +1,7 @@
 import { CancellationError, getUserMessage, UserFacingError } from '../domain/errors';
 import { formatShortDate } from '../domain/formatDate';
 import { getWorkoutTitle } from '../domain/health/candidate';
-import type { Workout } from '../domain/health/workout';
+import type { Workout, WorkoutDetails } from '../domain/health/workout';
 import type { TaskOptions } from '../domain/progress';
 import { findLimitViolation } from '../domain/recordedHike';
 import type { PreparedRoute } from '../domain/route/types';
@@ -24,6 +24,16 @@ export interface HealthImportResult {
 
 const MIN_ROUTE_POINT_COUNT = 2;
 
+async function readDetails(
+    { healthSource }: ServiceContext,
+    workoutId: string,
+    signal: AbortSignal | undefined,
+): Promise<WorkoutDetails> {
+    const details = await waitForHealthStore(healthSource.getWorkoutDetails(workoutId), { signal });
+    const { avgHr, maxHr } = details;
+    return { ...details, avgHr: avgHr && Math.round(avgHr), maxHr: maxHr && Math.round(maxHr) };
+}
+
 async function readRoute(
     { healthSource }: ServiceContext,
     workoutId: string,
@@ -45,9 +55,7 @@ async function importWorkout(
     signal: AbortSignal | undefined,
 ): Promise<{ hikeId: string; isRouteRefused: boolean }> {
     const { id, startAt, durationSec } = workout;
-    const details = await waitForHealthStore(context.healthSource.getWorkoutDetails(id), {
-        signal,
-    });
+    const details = await readDetails(context, id, signal);
     // Checked here as well, so that no consent dialog opens for a workout that cannot be stored.
     const violation = findLimitViolation(
         { ...details, durationSec },
@@ -61,8 +69,6 @@ async function importWorkout(
         route,
         fields: {
             ...details,
-            avgHr: details.avgHr && Math.round(details.avgHr),
-            maxHr: details.maxHr && Math.round(details.maxHr),
             title: getWorkoutTitle(workout),
             startAt,
             durationSec,
@@ -132,6 +138,7 @@ export async function attachWorkoutRoute(
     await attachRoute(context, {
         hikeId,
         route,
+        importedFigures: await readDetails(context, workoutId, signal),
         healthWorkoutId: isLinked ? undefined : workoutId,
     });
 }

@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
 
+import { cleanName, isGivenName } from '../gpx/names';
 import type { Hike } from '../hike';
 import { MAX_TITLE_LENGTH } from '../limits';
 import { getDefaultTitle, isSameHike, type HikeExtent } from '../recordedHike';
@@ -22,14 +23,10 @@ export function getTimeInterval({ startAt, durationSec }: Timed): TimeInterval {
 }
 
 export function getWorkoutTitle({ title, startAt, activity }: Workout): string {
-    if (title === null) {
-        return getDefaultTitle(startAt, activity === 'hiking' ? 'hike' : 'walk');
-    }
-    const line = title.replace(/\s+/g, ' ');
-    // The pattern removes the first half of a surrogate pair that the cut has split.
-    return line.length > MAX_TITLE_LENGTH
-        ? `${line.slice(0, MAX_TITLE_LENGTH - 1).replace(/[\uD800-\uDBFF]$/, '')}…`
-        : line;
+    const name = cleanName(title ?? '', MAX_TITLE_LENGTH);
+    return isGivenName(name)
+        ? name
+        : getDefaultTitle(startAt, activity === 'hiking' ? 'hike' : 'walk');
 }
 
 /** True for the workout that the hike came from, and for any that overlaps it in time. */

@@ -1,0 +1,39 @@
+import { createStyleHook } from '../../theme/createStyleHook';
+import { CARD_GAP, SCREEN_MARGIN, TOUCH_SIZE } from '../../theme/metrics';
+
+export const useStyles = createStyleHook((colors) => ({
+    fill: { flex: 1 },
+    toolbar: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+    listContent: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+    listHeader: { gap: CARD_GAP, paddingTop: 8 },
+    listFooter: { gap: CARD_GAP, paddingTop: CARD_GAP },
+    row: {
+        minHeight: TOUCH_SIZE,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: CARD_GAP,
+        paddingHorizontal: 16,
+        paddingVertical: CARD_GAP,
+    },
+    dateTile: {
+        minWidth: 48,
+        paddingVertical: 3,
+        paddingHorizontal: 4,
+        alignItems: 'center',
+        borderRadius: 10,
+        backgroundColor: colors.background,
+    },
+    selectedDateTile: { backgroundColor: colors.action },
+    figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14 },
+    distanceSkeleton: { width: 56, height: 14, borderRadius: 7, backgroundColor: colors.divider },
+    explanationRows: { marginHorizontal: -16 },
+    rowNote: { marginTop: 2 },
+    notice: {
+        flexDirection: 'row',
+        gap: CARD_GAP,
+        paddingHorizontal: 16,
+        paddingTop: 14,
+        paddingBottom: 2,
+    },
+    noticeAction: { minHeight: TOUCH_SIZE, justifyContent: 'center', alignSelf: 'flex-start' },
+}));

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `onForeground` each time the hiker returns to the app, as from the system settings. */
+export function useForegroundEffect(onForeground: () => unknown): void {
+    const handleForeground = useEffectEvent(onForeground);
+    useEffect(() => {
+        const subscription = AppState.addEventListener('change', (state) => {
+            if (state === 'active') {
+                handleForeground();
+            }
+        });
+        return () => subscription.remove();
+    }, []);
+}
