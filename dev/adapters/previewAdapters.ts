@@ -3,7 +3,7 @@ import type { Adapters } from '../../src/ports/adapters';
 import type { Database } from '../../src/ports/database';
 import type { FileStore } from '../../src/ports/fileStore';
 import { createRemotePort, type Device } from '../device';
-import { createFakeHealthSource } from '../health/fakeHealthSource';
+import { createPreviewHealthSource } from '../health/previewHealthSource';
 import { chooseFiles, downloadFile } from './browserFiles';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewDialogs } from './previewDialogs';
@@ -68,7 +68,7 @@ export function createPreviewAdapters(device: Device): Adapters {
             'resizeImage',
             'extractVideoFrame',
         ]),
-        healthSource: createFakeHealthSource(),
+        healthSource: createPreviewHealthSource({ permissionStatus: 'undetermined' }),
         computeSha256,
         generateId: () => crypto.randomUUID(),
         dialogs: previewDialogs,

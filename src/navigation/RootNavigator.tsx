@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
+import { HealthImportScreen } from '../components/HealthImport/HealthImportScreen';
 import { HikeDetailScreen } from '../components/HikeDetail/HikeDetailScreen';
 import { HikeEditorScreen } from '../components/HikeEditor/HikeEditorScreen';
 import { PlaceDetailScreen } from '../components/Places/PlaceDetailScreen';
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactElement {
                     <Stack.Screen name="HikeEditor" component={HikeEditorScreen} />
                     <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
                     <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
+                    <Stack.Screen name="HealthImport" component={HealthImportScreen} />
                 </Stack.Navigator>
             </BottomSheetModalProvider>
         </NavigationContainer>
