@@ -74,6 +74,7 @@ export function createPreviewAdapters(device: Device): Adapters {
         dialogs: previewDialogs,
         filePicker: { pickFiles: ({ allowsMultiple }) => chooseFiles(device, { allowsMultiple }) },
         fileSharer: { shareFile: downloadFile },
+        getFirstWeekday: () => 1,
         haptics: { playSelection: doNothing, playSuccess: doNothing, playError: doNothing },
         hideSplashScreen: doNothing,
         interceptBackButton: () => doNothing,

@@ -11,6 +11,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { dialogs } from './dialogs';
 import { filePicker } from './filePicker';
 import { createFileStore } from './fileStore';
+import { getFirstWeekday } from './firstWeekday';
 import { haptics } from './haptics';
 import { healthSource } from './health/healthSource';
 import { createNativePlaceIndex } from './placeIndex';
@@ -43,6 +44,7 @@ export function createNativeAdapters(): Adapters {
         dialogs,
         filePicker,
         fileSharer: { shareFile: (fileUri, mimeType) => shareAsync(fileUri, { mimeType }) },
+        getFirstWeekday,
         haptics,
         hideSplashScreen: hide,
         interceptBackButton,

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { HikeListScreen } from '../components/HikeList/HikeListScreen';
 import { PlaceListScreen } from '../components/Places/PlaceListScreen';
 import { SettingsScreen } from '../components/Settings/SettingsScreen';
+import { StatsScreen } from '../components/Stats/StatsScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -17,6 +18,7 @@ export function Tabs(): ReactElement {
         >
             <Tab.Screen name="Hikes" component={HikeListScreen} />
             <Tab.Screen name="Places" component={PlaceListScreen} />
+            <Tab.Screen name="Stats" component={StatsScreen} />
             <Tab.Screen name="Settings" component={SettingsScreen} />
         </Tab.Navigator>
     );

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Weekday } from '../domain/stats/types';
 import type { Archiver } from './archiver';
 import type { DatabaseDriver } from './database';
 import type { DateTimePickerProps } from './dateTimePicker';
@@ -36,6 +37,8 @@ export interface Adapters extends ServiceAdapters {
     dialogs: Dialogs;
     filePicker: FilePicker;
     fileSharer: FileSharer;
+    /** Returns the day on which the locale's week starts. */
+    getFirstWeekday: () => Weekday;
     haptics: Haptics;
     hideSplashScreen: () => void;
     /** Sends Android's back button to `onPress` until the returned function is called. */

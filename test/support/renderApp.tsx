@@ -23,6 +23,7 @@ function createTestAdapters(context: TestContext): Adapters {
         dialogs: { requestConfirmation: jest.fn(async () => true) },
         filePicker: { pickFiles: jest.fn(async () => []) },
         fileSharer: { shareFile: jest.fn(async () => undefined) },
+        getFirstWeekday: () => 1,
         haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
         hideSplashScreen: jest.fn(),
         interceptBackButton: jest.fn(() => () => undefined),

@@ -1,7 +1,9 @@
 import { format } from 'date-fns/format';
 
 import {
+    formatCount,
     formatInteger,
+    formatQuantity,
     getAltitudeQuantity,
     getDistanceQuantity,
     getDurationQuantity,
@@ -11,6 +13,13 @@ import {
 import type { UnitSystem } from '../settings';
 import { getPeriodStart } from './period';
 import type { Metric, PeriodStats } from './types';
+
+export const METRIC_LABELS: Record<Metric, string> = {
+    distanceM: 'Distance',
+    ascentM: 'Elevation gain',
+    durationSec: 'Time',
+    hikeCount: 'Hikes',
+};
 
 /** From this total on, the minutes are left out. */
 const WHOLE_HOURS_THRESHOLD_SEC = 100 * 3600;
@@ -28,6 +37,13 @@ export function getMetricQuantity(metric: Metric, value: number, units: UnitSyst
         case 'hikeCount':
             return getIntegerQuantity(value, '');
     }
+}
+
+/** "12.4 km" or "3 hikes" */
+export function formatMetric(metric: Metric, value: number, units: UnitSystem): string {
+    return metric === 'hikeCount'
+        ? formatCount(value, 'hike')
+        : formatQuantity(getMetricQuantity(metric, value, units));
 }
 
 /** Returns "+18 % on 2024", or null when the earlier total is 0 and no percentage exists. */

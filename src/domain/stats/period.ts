@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { formatMonth } from '../formatDate';
@@ -84,4 +85,9 @@ export function getComparison(period: Period, today: Date): Comparison {
 /** "May 2025" or "2025" */
 export function formatPeriod(period: Period): string {
     return period.unit === 'month' ? formatMonth(getPeriodStart(period)) : String(period.year);
+}
+
+/** "Sep" or "2025" */
+export function formatShortPeriod(period: Period): string {
+    return format(getPeriodStart(period), period.unit === 'month' ? 'MMM' : 'yyyy');
 }
