@@ -19,5 +19,7 @@ export function VideoPlayer({ uri, onError }: VideoPlayerProps): ReactElement {
     });
 
     // Android's default surface does not follow the transforms of a swipe.
-    return <VideoView player={player} style={styles.video} surfaceType="textureView" nativeControls />;
+    return (
+        <VideoView player={player} style={styles.video} surfaceType="textureView" nativeControls />
+    );
 }

@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+
+import { createStyleHook } from '../../../theme/createStyleHook';
+import { CARD_GAP, SCREEN_MARGIN, TOUCH_SIZE } from '../../../theme/metrics';
+
+const centered = { alignItems: 'center', justifyContent: 'center' } as const;
+const bar = { position: 'absolute', left: 0, right: 0, paddingHorizontal: SCREEN_MARGIN } as const;
+
+export const useStyles = createStyleHook((colors) => ({
+    fill: { flex: 1 },
+    screen: { flex: 1, backgroundColor: colors.viewerBackground },
+    page: { overflow: 'hidden' },
+    overlay: { ...StyleSheet.absoluteFill, ...centered },
+    playButton: { ...centered, width: 72, height: 72, borderRadius: 36, backgroundColor: colors.scrim },
+    unavailable: { ...centered, flex: 1, gap: CARD_GAP, padding: 32 },
+    centeredText: { textAlign: 'center' },
+
+    topBar: { ...bar, top: 0, flexDirection: 'row', alignItems: 'center', gap: 8, paddingBottom: CARD_GAP, backgroundColor: colors.scrim },
+    titles: { flex: 1 },
+    bottomBar: { ...bar, bottom: 0, flexDirection: 'row', alignItems: 'center', paddingTop: 8, paddingHorizontal: 4, backgroundColor: colors.scrim },
+    action: { ...centered, flexGrow: 1, minHeight: TOUCH_SIZE + 8, gap: 2 },
+    stepButton: { ...centered, width: TOUCH_SIZE, minHeight: TOUCH_SIZE + 8 },
+}));
