@@ -28,7 +28,8 @@ export function formatMediaLabel({ type, takenAt }: Media, index: number): strin
 
 /** "Added 3 items. 1 was already here." */
 export function formatImportCounts({ addedCount, duplicateCount }: MediaImportSummary): string {
-    const added = addedCount > 0 ? `Added ${formatCount(addedCount, 'item')}.` : 'Nothing was added.';
+    const added =
+        addedCount > 0 ? `Added ${formatCount(addedCount, 'item')}.` : 'Nothing was added.';
     return duplicateCount > 0
         ? `${added} ${formatCount(duplicateCount, 'was', 'were')} already here.`
         : added;

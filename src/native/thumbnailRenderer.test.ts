@@ -16,7 +16,11 @@ function mockContext() {
         saveAsync: jest.fn(async () => ({ uri: 'file:///cache/ImageManipulator/1.jpg' })),
         release: jest.fn(),
     };
-    const context = { renderAsync: jest.fn(async () => image), resize: jest.fn(), release: jest.fn() };
+    const context = {
+        renderAsync: jest.fn(async () => image),
+        resize: jest.fn(),
+        release: jest.fn(),
+    };
     context.resize.mockReturnValue(context);
     manipulate.mockReturnValueOnce(context);
     return { context, image };
@@ -35,7 +39,9 @@ test('releases every native object when saving fails', async () => {
     const { context, image } = mockContext();
     image.saveAsync.mockRejectedValue(new Error('No space left'));
 
-    await expect(createThumbnailRenderer().resizeImage('file:///photo.heic', 400)).rejects.toThrow();
+    await expect(
+        createThumbnailRenderer().resizeImage('file:///photo.heic', 400),
+    ).rejects.toThrow();
 
     expect(context.release).toHaveBeenCalledTimes(1);
     expect(image.release).toHaveBeenCalledTimes(2);

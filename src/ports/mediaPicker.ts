@@ -1,7 +1,7 @@
 import type { PickedMedia } from '../domain/media';
 
-export interface MediaSelection {
-    files: PickedMedia[];
+export interface MediaSelection<File extends PickedMedia = PickedMedia> {
+    files: File[];
     /** Selected items that are neither a photo nor a video. The picker makes no copy of them. */
     unsupportedNames: string[];
 }

@@ -45,11 +45,11 @@ test('deletes nothing when the database fails to open', async () => {
 });
 
 test('does not read the media directory while a restore holds the lock', async () => {
-    const listDirectory = jest.spyOn(context.fileStore, 'listDirectory');
+    const listEntryNames = jest.spyOn(context.fileStore, 'listEntryNames');
     const restore = context.runWithMediaLock(async () => {
         await writeFile(ORPHAN_PATH);
         await listMedia(context, hike.id);
-        return listDirectory.mock.calls.length;
+        return listEntryNames.mock.calls.length;
     });
 
     await cleanUpMediaFiles(context);

@@ -42,13 +42,15 @@ export async function deleteOrphanedFiles(
 /** Deletes every original and thumbnail without a row. The caller holds the media lock. */
 export async function deleteAllOrphanedFiles(context: ServiceContext): Promise<void> {
     const { fileStore } = context;
-    const originals = await fileStore.listDirectory(
-        fileStore.documentDirectoryUri + MEDIA_DIRECTORY,
+    const fileNames = new Set(
+        await fileStore.listEntryNames(fileStore.documentDirectoryUri + MEDIA_DIRECTORY),
     );
-    const fileNames = new Set(originals.map(({ name }) => name));
     for (const size of THUMBNAIL_SIZES) {
-        const thumbnails = await fileStore.listDirectory(getThumbnailDirectoryUri(context, size));
-        thumbnails.forEach(({ name }) => fileNames.add(name.slice(0, -THUMBNAIL_SUFFIX.length)));
+        for (const name of await fileStore.listEntryNames(
+            getThumbnailDirectoryUri(context, size),
+        )) {
+            fileNames.add(name.slice(0, -THUMBNAIL_SUFFIX.length));
+        }
     }
     await deleteOrphanedFiles(
         context,

@@ -11,6 +11,7 @@ import type { Sandbox } from '../../test/support/sandbox';
 import { createTestContext, type TestContext } from '../../test/support/testContext';
 import type { Hike } from '../domain/hike';
 import type { Media } from '../domain/media';
+import { deleteHike } from './hike.service';
 import { deleteMedia, listMedia } from './media.service';
 import { cleanUpMediaFiles } from './mediaCleanup.service';
 import { addMediaToHike } from './mediaImport.service';
@@ -77,6 +78,7 @@ const OPERATIONS: Record<string, Operation> = {
     },
     'deleting media': (context, hike, photos) =>
         deleteMedia(context, { hikeId: hike.id, mediaIds: photos.map(({ id }) => id) }),
+    'deleting a hike': (context, hike) => deleteHike(context, hike.id),
 };
 
 describe.each(Object.keys(OPERATIONS))('%s', (operationName) => {

@@ -6,6 +6,11 @@ import type { ServiceContext } from './context';
 import { assertFreeSpace, storeMediaFile } from './mediaFile.service';
 import { tryDeleteEntry } from './temporaryFiles';
 
+export interface MediaImportRequest {
+    hikeId: string;
+    mediaPicker: MediaPicker;
+}
+
 const PICKER_FAILURE_MESSAGE =
     'Your phone couldn’t prepare this selection, so nothing was added. One of the items may be ' +
     'damaged or not downloaded yet, or storage may be low. Try again with fewer items.';
@@ -27,7 +32,7 @@ export async function pickMediaFiles(
  */
 export async function processSelection<File extends PickedMedia>(
     context: ServiceContext,
-    { files, unsupportedNames }: { files: File[]; unsupportedNames: string[] },
+    { files, unsupportedNames }: MediaSelection<File>,
     processFile: (file: File) => Promise<void>,
     { signal, onProgress }: TaskOptions,
 ): Promise<MediaFailure[]> {
@@ -54,7 +59,7 @@ export async function processSelection<File extends PickedMedia>(
 /** Stores each file of the selection. A cancellation keeps, and reports, those already stored. */
 export async function importSelection<File extends PickedMedia>(
     context: ServiceContext,
-    selection: { files: File[]; unsupportedNames: string[] },
+    selection: MediaSelection<File>,
     storeFile: (file: File) => Promise<Media | null>,
     options: TaskOptions,
 ): Promise<MediaImportSummary> {
@@ -73,7 +78,7 @@ export async function importSelection<File extends PickedMedia>(
 
 export async function addMediaToHike(
     context: ServiceContext,
-    { hikeId, mediaPicker }: { hikeId: string; mediaPicker: MediaPicker },
+    { hikeId, mediaPicker }: MediaImportRequest,
     options: TaskOptions = {},
 ): Promise<MediaImportSummary> {
     const selection = await pickMediaFiles(context, mediaPicker);

@@ -35,7 +35,11 @@ describeWithSamples('the Half Dome hike, on a phone set to Europe/Berlin', () =>
         analysis = analyzeRoute(points);
         const { startAt, durationSec } = analysis.summary;
         context = createTestContext();
-        hike = await addHike(context, { startAt: startAt!, durationSec: durationSec!, source: 'gpx' });
+        hike = await addHike(context, {
+            startAt: startAt!,
+            durationSec: durationSec!,
+            source: 'gpx',
+        });
         await context.journal.write((sql) => saveRoute(sql, hike.id, prepareRoute(points)));
     });
 
@@ -51,13 +55,20 @@ describeWithSamples('the Half Dome hike, on a phone set to Europe/Berlin', () =>
         const [position] = positionMedia(analysis, [photo]);
 
         const pointTimeMs = analysis.points[position.pointIndex].timeMs!;
-        console.log(name, getDistanceM(position.coordinate, coordinate), (pointTimeMs - Date.parse(takenAt))/1000);
+        console.log(
+            name,
+            getDistanceM(position.coordinate, coordinate),
+            (pointTimeMs - Date.parse(takenAt)) / 1000,
+        );
         expect(getDistanceM(position.coordinate, coordinate)).toBeLessThan(30);
         expect(Math.abs(pointTimeMs - Date.parse(takenAt))).toBeLessThan(15 * 60_000);
     });
 
     test.each(YOSEMITE_PHOTOS)('positions %s by time alone', async (name, takenAt, coordinate) => {
-        const photo = await addPhoto(context, hike, { ...(await pickSample(name)), coordinate: null });
+        const photo = await addPhoto(context, hike, {
+            ...(await pickSample(name)),
+            coordinate: null,
+        });
 
         const [position] = positionMedia(analysis, [photo]);
 

@@ -1,5 +1,7 @@
-import type { Media } from '../domain/media';
+import type { Media, MediaImportSummary } from '../domain/media';
+import type { HikeMediaGroup, MediaBatch } from '../domain/mediaBatch';
 import type { ThumbnailSize } from '../domain/mediaThumbnail';
+import type { MediaPicker } from '../ports/mediaPicker';
 import {
     deleteMedia,
     listMedia,
@@ -8,11 +10,23 @@ import {
     type MediaDeletion,
 } from '../services/media.service';
 import {
+    discardMediaBatch,
+    prepareMediaBatch,
+    storeMediaGroups,
+} from '../services/mediaBatch.service';
+import { cleanUpMediaFiles } from '../services/mediaCleanup.service';
+import { addMediaToHike, type MediaImportRequest } from '../services/mediaImport.service';
+import {
     loadSmallThumbnails,
     loadThumbnail,
     type ThumbnailRequest,
 } from '../services/thumbnail.service';
 import { createQueryFunction, journalApi } from './api';
+import { useGetHikeOverviewQuery } from './hike.store';
+import { useTask, type Task } from './useTask';
+
+const MEDIA_TAGS = ['Media'] as const;
+const NO_TAGS = [] as const;
 
 const mediaApi = journalApi.injectEndpoints({
     endpoints: (build) => ({
@@ -39,10 +53,38 @@ const mediaApi = journalApi.injectEndpoints({
             queryFn: createQueryFunction(deleteMedia),
             invalidatesTags: ['Hike', 'Media'],
         }),
+        discardMediaBatch: build.mutation<void, MediaBatch>({
+            queryFn: createQueryFunction(discardMediaBatch),
+        }),
+        cleanUpMediaFiles: build.mutation<void, void>({
+            queryFn: createQueryFunction(cleanUpMediaFiles),
+        }),
     }),
 });
 
-export const { useListMediaQuery, useSetCoverMutation, useDeleteMediaMutation } = mediaApi;
+export const {
+    useListMediaQuery,
+    useSetCoverMutation,
+    useDeleteMediaMutation,
+    useDiscardMediaBatchMutation,
+    useCleanUpMediaFilesMutation,
+} = mediaApi;
+
+export function useAddMediaTask(): Task<MediaImportRequest, MediaImportSummary> {
+    return useTask(addMediaToHike, MEDIA_TAGS);
+}
+
+export function usePrepareMediaBatchTask(): Task<MediaPicker, MediaBatch | null> {
+    return useTask(prepareMediaBatch, NO_TAGS);
+}
+
+export function useStoreMediaGroupsTask(): Task<HikeMediaGroup[], MediaImportSummary> {
+    return useTask(storeMediaGroups, MEDIA_TAGS);
+}
+
+export function useCoverId(hikeId: string): string | undefined {
+    return useGetHikeOverviewQuery(hikeId).currentData?.cover?.id;
+}
 
 /** Undefined while it loads, and null when the original is missing or undecodable. */
 export function useThumbnailUri(

@@ -9,7 +9,7 @@ import { parseExifTags } from '../../src/domain/mediaExif';
 import { IMAGE_PICKER_DIRECTORY } from '../../src/storage/paths';
 import type { Sandbox } from './sandbox';
 
-type PhotoMetadata = Pick<PickedMedia, 'width' | 'height' | 'captureTime' | 'coordinate'>;
+export type PhotoMetadata = Pick<PickedMedia, 'width' | 'height' | 'captureTime' | 'coordinate'>;
 
 /** Writes `content` where the system picker leaves its copies, and returns the URI. */
 export async function writePickerCopy(

@@ -10,7 +10,10 @@ import { MediaGrid } from './MediaGrid';
 import { useMediaActions } from './useMediaActions';
 import { useMediaImport } from './useMediaImport';
 
-export function CoverPickerScreen({ route, navigation }: RootScreenProps<'CoverPicker'>): ReactElement {
+export function CoverPickerScreen({
+    route,
+    navigation,
+}: RootScreenProps<'CoverPicker'>): ReactElement {
     const { hikeId } = route.params;
     const { currentData: mediaItems = [] } = useListMediaQuery(hikeId);
     const mediaImport = useMediaImport(hikeId);
@@ -25,12 +28,23 @@ export function CoverPickerScreen({ route, navigation }: RootScreenProps<'CoverP
 
     const header = (
         <StackHeader title="Choose a cover">
-            {mediaItems.length > 0 && <IconButton icon="plus" accessibilityLabel="Add photos or videos" onPress={mediaImport.start} />}
+            {mediaItems.length > 0 && (
+                <IconButton
+                    icon="plus"
+                    accessibilityLabel="Add photos or videos"
+                    onPress={mediaImport.start}
+                />
+            )}
         </StackHeader>
     );
     return (
         <Screen header={header}>
-            <MediaGrid hikeId={hikeId} mediaImport={mediaImport} caption="Tap a photo to make it the cover." onPress={chooseCover} />
+            <MediaGrid
+                hikeId={hikeId}
+                mediaImport={mediaImport}
+                caption="Tap a photo to make it the cover."
+                onPress={chooseCover}
+            />
         </Screen>
     );
 }

@@ -41,7 +41,12 @@ function GridCell({ isCover, isSelected, ...tileProps }: GridCellProps): ReactEl
     const isCheckbox = isSelected !== undefined;
     return (
         <View style={styles.gridCell}>
-            <MediaTile {...tileProps} role={isCheckbox ? 'checkbox' : 'button'} aria-checked={isSelected} style={styles.gridTile}>
+            <MediaTile
+                {...tileProps}
+                role={isCheckbox ? 'checkbox' : 'button'}
+                aria-checked={isSelected}
+                style={styles.gridTile}
+            >
                 {isSelected && <View style={[styles.overlay, styles.dimmed]} />}
                 {isCover && <TileBadge text="Cover" style={styles.coverBadge} />}
                 {isCheckbox && (
@@ -55,7 +60,14 @@ function GridCell({ isCover, isSelected, ...tileProps }: GridCellProps): ReactEl
 }
 
 /** All of a hike's media in time order, with its loading, error and empty states. */
-export function MediaGrid({ hikeId, mediaImport, caption, selectedIds, onPress, onLongPress }: MediaGridProps): ReactElement {
+export function MediaGrid({
+    hikeId,
+    mediaImport,
+    caption,
+    selectedIds,
+    onPress,
+    onLongPress,
+}: MediaGridProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const query = useListMediaQuery(hikeId);
@@ -66,10 +78,23 @@ export function MediaGrid({ hikeId, mediaImport, caption, selectedIds, onPress, 
         return (
             <ScrollContent>
                 <MediaImportStatus mediaImport={mediaImport} />
-                {!mediaItems && <QueryPlaceholder query={query} errorTitle="Couldn’t load the photos" skeletonHeights={[116, 116, 116]} />}
+                {!mediaItems && (
+                    <QueryPlaceholder
+                        query={query}
+                        errorTitle="Couldn’t load the photos"
+                        skeletonHeights={[116, 116, 116]}
+                    />
+                )}
                 {mediaItems && mediaImport.state.status === 'idle' && (
-                    <MessageCard title="No photos yet" message="Add a few from your library. The earliest becomes the cover.">
-                        <Button icon="image-plus" label="Add photos or videos" onPress={mediaImport.start} />
+                    <MessageCard
+                        title="No photos yet"
+                        message="Add a few from your library. The earliest becomes the cover."
+                    >
+                        <Button
+                            icon="image-plus"
+                            label="Add photos or videos"
+                            onPress={mediaImport.start}
+                        />
                     </MessageCard>
                 )}
             </ScrollContent>
@@ -81,7 +106,10 @@ export function MediaGrid({ hikeId, mediaImport, caption, selectedIds, onPress, 
             numColumns={COLUMN_COUNT}
             keyExtractor={({ id }) => id}
             maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ ...styles.gridContent, paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN) }}
+            contentContainerStyle={{
+                ...styles.gridContent,
+                paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN),
+            }}
             ListHeaderComponent={
                 <View style={styles.gridHeader}>
                     <MediaImportStatus mediaImport={mediaImport} />
@@ -95,7 +123,9 @@ export function MediaGrid({ hikeId, mediaImport, caption, selectedIds, onPress, 
                     media={item}
                     isCover={item.id === coverId}
                     isSelected={selectedIds?.has(item.id)}
-                    accessibilityLabel={formatMediaLabel(item, index) + (item.id === coverId ? ', cover' : '')}
+                    accessibilityLabel={
+                        formatMediaLabel(item, index) + (item.id === coverId ? ', cover' : '')
+                    }
                     onPress={() => onPress(item)}
                     onLongPress={onLongPress && (() => onLongPress(item))}
                 />

@@ -52,15 +52,25 @@ export function MediaGridScreen({ route, navigation }: RootScreenProps<'MediaGri
             <Button
                 variant="link"
                 label={isAllSelected ? 'Clear' : 'Select all'}
-                onPress={() => setSelectedIds(new Set(isAllSelected ? [] : mediaItems.map(({ id }) => id)))}
+                onPress={() =>
+                    setSelectedIds(new Set(isAllSelected ? [] : mediaItems.map(({ id }) => id)))
+                }
             />
         </StackHeader>
     ) : (
         <StackHeader title="Gallery">
             {mediaItems.length > 0 && (
                 <>
-                    <Button variant="link" label="Select" onPress={() => setSelectedIds(new Set())} />
-                    <IconButton icon="plus" accessibilityLabel="Add photos or videos" onPress={mediaImport.start} />
+                    <Button
+                        variant="link"
+                        label="Select"
+                        onPress={() => setSelectedIds(new Set())}
+                    />
+                    <IconButton
+                        icon="plus"
+                        accessibilityLabel="Add photos or videos"
+                        onPress={mediaImport.start}
+                    />
                 </>
             )}
         </StackHeader>
@@ -69,7 +79,9 @@ export function MediaGridScreen({ route, navigation }: RootScreenProps<'MediaGri
         <Button
             variant="destructive"
             icon="trash-can-outline"
-            label={selectedItems.length > 0 ? `Delete ${formatMediaCount(selectedItems)}` : 'Delete'}
+            label={
+                selectedItems.length > 0 ? `Delete ${formatMediaCount(selectedItems)}` : 'Delete'
+            }
             isDisabled={selectedItems.length === 0}
             onPress={deleteSelection}
         />

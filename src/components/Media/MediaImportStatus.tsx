@@ -23,7 +23,13 @@ interface MediaProgressProps {
 
 export function MediaProgress({ verb, progress, onCancel }: MediaProgressProps): ReactElement {
     if (!progress) {
-        return <ProgressCard title="Preparing…" detail="Long videos and items in the cloud can take a while." progress={null} />;
+        return (
+            <ProgressCard
+                title="Preparing…"
+                detail="Long videos and items in the cloud can take a while."
+                progress={null}
+            />
+        );
     }
     const title = `${verb} ${progress.completedCount + 1} of ${progress.totalCount}`;
     return <ProgressCard title={title} progress={progress} onCancel={onCancel} />;
@@ -44,11 +50,19 @@ function FailureRow({ name, reason }: MediaFailure): ReactElement {
     );
 }
 
-export function FailureSummary({ summary, onDismiss }: { summary: MediaImportSummary; onDismiss: () => void }): ReactElement {
+export function FailureSummary({
+    summary,
+    onDismiss,
+}: {
+    summary: MediaImportSummary;
+    onDismiss: () => void;
+}): ReactElement {
     return (
         <Card role="alert">
             <View>
-                <AppText variant="heading">{formatCount(summary.failures.length, 'item')} couldn’t be added</AppText>
+                <AppText variant="heading">
+                    {formatCount(summary.failures.length, 'item')} couldn’t be added
+                </AppText>
                 <AppText color="textSecondary">{formatImportCounts(summary)}</AppText>
             </View>
             {summary.failures.map((failure, index) => (
@@ -59,7 +73,11 @@ export function FailureSummary({ summary, onDismiss }: { summary: MediaImportSum
     );
 }
 
-export function MediaImportStatus({ mediaImport }: { mediaImport: MediaImport }): ReactElement | null {
+export function MediaImportStatus({
+    mediaImport,
+}: {
+    mediaImport: MediaImport;
+}): ReactElement | null {
     const { state, start, cancel, dismiss } = mediaImport;
     switch (state.status) {
         case 'idle':

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useListMediaQuery } from '../../store/media.store';
+import { useCoverId, useListMediaQuery } from '../../store/media.store';
 import { RowGroup } from '../Common/Card';
 import { SectionHeading } from '../Common/Heading';
 import { ListRow } from '../Common/ListRow';
@@ -9,24 +9,32 @@ import { MediaImportStatus } from './MediaImportStatus';
 import { MediaMosaic } from './MediaMosaic';
 import { useMediaImport } from './useMediaImport';
 
-interface MediaSectionProps {
-    hikeId: string;
-    coverId: string | undefined;
-}
-
 /** The photos and videos on the hike detail screen. */
-export function MediaSection({ hikeId, coverId }: MediaSectionProps): ReactElement {
+export function MediaSection({ hikeId }: { hikeId: string }): ReactElement {
     const query = useListMediaQuery(hikeId);
+    const coverId = useCoverId(hikeId);
     const mediaImport = useMediaImport(hikeId);
     const mediaItems = query.currentData;
-    const addAction = { label: 'Add', accessibilityLabel: 'Add photos or videos', onPress: mediaImport.start };
+    const addAction = {
+        label: 'Add',
+        accessibilityLabel: 'Add photos or videos',
+        onPress: mediaImport.start,
+    };
     const canAddMore = Boolean(mediaItems?.length) && mediaImport.state.status !== 'running';
     return (
         <>
             <SectionHeading title="Photos and videos" action={canAddMore ? addAction : undefined} />
             <MediaImportStatus mediaImport={mediaImport} />
-            {!mediaItems && <QueryPlaceholder query={query} errorTitle="Couldn’t load the photos" skeletonHeights={[200]} />}
-            {mediaItems && mediaItems.length > 0 && <MediaMosaic mediaItems={mediaItems} coverId={coverId} />}
+            {!mediaItems && (
+                <QueryPlaceholder
+                    query={query}
+                    errorTitle="Couldn’t load the photos"
+                    skeletonHeights={[200]}
+                />
+            )}
+            {mediaItems && mediaItems.length > 0 && (
+                <MediaMosaic mediaItems={mediaItems} coverId={coverId} />
+            )}
             {mediaItems?.length === 0 && mediaImport.state.status === 'idle' && (
                 <RowGroup>
                     <ListRow

@@ -17,7 +17,13 @@ interface MediaTileProps extends Omit<ComponentProps<typeof Touchable>, 'childre
     children?: ReactNode;
 }
 
-export function TileBadge({ text, style }: { text: string; style: StyleProp<ViewStyle> }): ReactElement {
+export function TileBadge({
+    text,
+    style,
+}: {
+    text: string;
+    style: StyleProp<ViewStyle>;
+}): ReactElement {
     const styles = useStyles();
     return (
         <View style={[styles.badge, style]}>
@@ -28,14 +34,22 @@ export function TileBadge({ text, style }: { text: string; style: StyleProp<View
     );
 }
 
-export function MediaTile({ media, size = 'small', children, ...touchableProps }: MediaTileProps): ReactElement {
+export function MediaTile({
+    media,
+    size = 'small',
+    children,
+    ...touchableProps
+}: MediaTileProps): ReactElement {
     const styles = useStyles();
     const uri = useThumbnailUri(media, size);
     return (
         <Touchable {...touchableProps}>
             <Thumbnail uri={uri} type={media.type} />
             {media.durationSec !== null && (
-                <TileBadge text={formatVideoDuration(media.durationSec)} style={styles.durationBadge} />
+                <TileBadge
+                    text={formatVideoDuration(media.durationSec)}
+                    style={styles.durationBadge}
+                />
             )}
             {children}
         </Touchable>

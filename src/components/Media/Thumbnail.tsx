@@ -10,10 +10,11 @@ interface ThumbnailProps {
     /** Undefined while it loads, and null when there is none. */
     uri: string | null | undefined;
     type: Media['type'];
+    testID?: string;
 }
 
 /** Fills its parent. A video has a play badge, and a photo that cannot be shown a placeholder. */
-export function Thumbnail({ uri, type }: ThumbnailProps): ReactElement {
+export function Thumbnail({ uri, type, testID = 'thumbnail' }: ThumbnailProps): ReactElement {
     const styles = useStyles();
     const [failedUri, setFailedUri] = useState<string | null>(null);
     const isUnavailable = uri === null || uri === failedUri;
@@ -21,7 +22,7 @@ export function Thumbnail({ uri, type }: ThumbnailProps): ReactElement {
         <View style={styles.thumbnail}>
             {uri && !isUnavailable ? (
                 <Image
-                    testID="thumbnail"
+                    testID={testID}
                     source={{ uri }}
                     recyclingKey={uri}
                     // The default policy would keep a copy on disk after the photo is deleted.

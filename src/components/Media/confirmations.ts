@@ -19,7 +19,8 @@ export const DISCARD_BATCH_CONFIRMATION: Confirmation = {
 };
 
 export function buildDeleteConfirmation(mediaItems: Media[]): Confirmation {
-    const subject = mediaItems.length === 1 ? `this ${mediaItems[0].type}` : formatMediaCount(mediaItems);
+    const subject =
+        mediaItems.length === 1 ? `this ${mediaItems[0].type}` : formatMediaCount(mediaItems);
     return {
         title: `Delete ${subject}?`,
         message: 'Your journal’s copy is deleted for good. Your photo library isn’t changed.',

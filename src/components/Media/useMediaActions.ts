@@ -20,7 +20,10 @@ export function useMediaActions(hikeId: string): MediaActions {
     const [requestCoverChange] = useSetCoverMutation();
     const [requestDeletion] = useDeleteMediaMutation();
 
-    function reportResult({ error }: { error?: { message?: string } }, successMessage: string): boolean {
+    function reportResult(
+        { error }: { error?: { message?: string } },
+        successMessage: string,
+    ): boolean {
         if (error) {
             toast.showError(error);
         } else {
@@ -31,13 +34,19 @@ export function useMediaActions(hikeId: string): MediaActions {
 
     return {
         async setCover(media) {
-            return reportResult(await requestCoverChange({ hikeId, mediaId: media.id }), 'Cover changed');
+            return reportResult(
+                await requestCoverChange({ hikeId, mediaId: media.id }),
+                'Cover changed',
+            );
         },
         async deleteMedia(mediaItems) {
             if (!(await dialogs.requestConfirmation(buildDeleteConfirmation(mediaItems)))) {
                 return false;
             }
-            const result = await requestDeletion({ hikeId, mediaIds: mediaItems.map(({ id }) => id) });
+            const result = await requestDeletion({
+                hikeId,
+                mediaIds: mediaItems.map(({ id }) => id),
+            });
             return reportResult(result, `Deleted ${formatMediaCount(mediaItems)}`);
         },
         async shareMedia(media) {
@@ -47,7 +56,9 @@ export function useMediaActions(hikeId: string): MediaActions {
             const mimeType = media.type === 'video' ? 'video/*' : 'image/*';
             await fileSharer
                 .shareFile(fileStore.documentDirectoryUri + media.fileUri, mimeType)
-                .catch(() => toast.showError({ message: `This ${media.type} couldn’t be shared.` }));
+                .catch(() =>
+                    toast.showError({ message: `This ${media.type} couldn’t be shared.` }),
+                );
         },
     };
 }

@@ -24,7 +24,12 @@ function GroupCard({ group: { hike, files }, isIncluded, onToggle }: GroupCardPr
     const styles = useStyles();
     return (
         <Card isFlush style={styles.batchGroup}>
-            <ListRow title={hike.title} subtitle={`${formatShortDate(hike.startAt)} · ${formatMediaCount(files)}`} isChecked={isIncluded} onPress={onToggle} />
+            <ListRow
+                title={hike.title}
+                subtitle={`${formatShortDate(hike.startAt)} · ${formatMediaCount(files)}`}
+                isChecked={isIncluded}
+                onPress={onToggle}
+            />
             <FlatList
                 key={hike.id}
                 data={files}
@@ -35,7 +40,12 @@ function GroupCard({ group: { hike, files }, isIncluded, onToggle }: GroupCardPr
                 style={!isIncluded && styles.excluded}
                 contentContainerStyle={styles.strip}
                 renderItem={({ item }) => (
-                    <View accessible role="img" accessibilityLabel={item.name} style={styles.stripTile}>
+                    <View
+                        accessible
+                        role="img"
+                        accessibilityLabel={item.name}
+                        style={styles.stripTile}
+                    >
                         <Thumbnail uri={item.thumbnailUri} type={item.type} />
                     </View>
                 )}
@@ -60,7 +70,11 @@ interface BatchReviewProps {
     onToggleHike: (hikeId: string) => void;
 }
 
-export function BatchReview({ batch, excludedHikeIds, onToggleHike }: BatchReviewProps): ReactElement {
+export function BatchReview({
+    batch,
+    excludedHikeIds,
+    onToggleHike,
+}: BatchReviewProps): ReactElement {
     const styles = useStyles();
     const hikeCount = batch.groups.length;
 
@@ -68,7 +82,13 @@ export function BatchReview({ batch, excludedHikeIds, onToggleHike }: BatchRevie
         switch (row.type) {
             case 'group': {
                 const hikeId = row.group.hike.id;
-                return <GroupCard group={row.group} isIncluded={!excludedHikeIds.includes(hikeId)} onToggle={() => onToggleHike(hikeId)} />;
+                return (
+                    <GroupCard
+                        group={row.group}
+                        isIncluded={!excludedHikeIds.includes(hikeId)}
+                        onToggle={() => onToggleHike(hikeId)}
+                    />
+                );
             }
             case 'heading':
                 return <GroupHeading title={row.title} isInList />;
@@ -90,7 +110,9 @@ export function BatchReview({ batch, excludedHikeIds, onToggleHike }: BatchRevie
             ListHeaderComponent={
                 <View style={styles.batchIntro}>
                     <AppText role="heading" variant="title">
-                        {hikeCount > 0 ? `Sorted onto ${formatCount(hikeCount, 'hike')}` : 'Nothing new to add'}
+                        {hikeCount > 0
+                            ? `Sorted onto ${formatCount(hikeCount, 'hike')}`
+                            : 'Nothing new to add'}
                     </AppText>
                     <AppText color="textSecondary">
                         {hikeCount > 0

@@ -36,7 +36,11 @@ function ReviewScreen({ batch, onConfirm, onPickAgain }: ReviewScreenProps): Rea
         );
     return (
         <Screen header={HEADER} footer={footer}>
-            <BatchReview batch={batch} excludedHikeIds={excludedHikeIds} onToggleHike={(hikeId) => setExcludedHikeIds(xor(excludedHikeIds, [hikeId]))} />
+            <BatchReview
+                batch={batch}
+                excludedHikeIds={excludedHikeIds}
+                onToggleHike={(hikeId) => setExcludedHikeIds(xor(excludedHikeIds, [hikeId]))}
+            />
         </Screen>
     );
 }
@@ -56,18 +60,32 @@ export function MediaBatchScreen({ navigation }: RootScreenProps<'MediaBatch'>):
                         title="Add photos to many hikes"
                         message="Choose photos and videos from any of your hikes. Each is sorted onto its hike by when it was taken, and you check the result first."
                     >
-                        <Button icon="image-multiple-outline" label="Choose photos" onPress={pickBatch} />
+                        <Button
+                            icon="image-multiple-outline"
+                            label="Choose photos"
+                            onPress={pickBatch}
+                        />
                     </MessageCard>
                 )}
                 {state.status === 'running' && <MediaProgress {...state} />}
-                {state.status === 'failed' && <ErrorCard title="Couldn’t add photos" error={state} onRetry={pickBatch} />}
+                {state.status === 'failed' && (
+                    <ErrorCard title="Couldn’t add photos" error={state} onRetry={pickBatch} />
+                )}
                 {state.status === 'finished' &&
                     (state.summary.failures.length > 0 ? (
                         <FailureSummary summary={state.summary} onDismiss={navigation.goBack} />
                     ) : (
-                        <MessageCard icon="check" title="Your hikes have their photos" message={formatImportCounts(state.summary)}>
+                        <MessageCard
+                            icon="check"
+                            title="Your hikes have their photos"
+                            message={formatImportCounts(state.summary)}
+                        >
                             <Button label="Done" onPress={navigation.goBack} />
-                            <Button label="Choose more photos" variant="tonal" onPress={pickBatch} />
+                            <Button
+                                label="Choose more photos"
+                                variant="tonal"
+                                onPress={pickBatch}
+                            />
                         </MessageCard>
                     ))}
             </ScrollContent>

@@ -22,12 +22,28 @@ function describeUnmatchedFile(file: StagedMedia): SkippedItem {
 }
 
 function buildSkippedRows(title: string, items: SkippedItem[]): BatchRow[] {
-    const rows = items.map((item, index): BatchRow => ({ type: 'skipped', item, isFirst: index === 0, isLast: index === items.length - 1 }));
-    return items.length > 0 ? [{ type: 'heading', title: `${title} · ${items.length}` }, ...rows] : [];
+    const rows = items.map((item, index): BatchRow => ({
+        type: 'skipped',
+        item,
+        isFirst: index === 0,
+        isLast: index === items.length - 1,
+    }));
+    return items.length > 0
+        ? [{ type: 'heading', title: `${title} · ${items.length}` }, ...rows]
+        : [];
 }
 
-export function buildBatchRows({ groups, unmatchedFiles, duplicateFiles, failures }: MediaBatch): BatchRow[] {
-    const duplicates = duplicateFiles.map((file) => ({ name: file.name, reason: 'It won’t be added twice.', file }));
+export function buildBatchRows({
+    groups,
+    unmatchedFiles,
+    duplicateFiles,
+    failures,
+}: MediaBatch): BatchRow[] {
+    const duplicates = duplicateFiles.map((file) => ({
+        name: file.name,
+        reason: 'It won’t be added twice.',
+        file,
+    }));
     return [
         ...groups.map((group): BatchRow => ({ type: 'group', group })),
         ...buildSkippedRows('No matching hike', unmatchedFiles.map(describeUnmatchedFile)),

@@ -4,11 +4,20 @@ import type { MediaImportSummary } from '../../../domain/media';
 import type { HikeMediaGroup, MediaBatch } from '../../../domain/mediaBatch';
 import type { Progress } from '../../../domain/progress';
 import { useAdapters } from '../../../providers/AdaptersContext';
-import { useDiscardMediaBatchMutation, usePrepareMediaBatchTask, useStoreMediaGroupsTask } from '../../../store/media.store';
+import {
+    useDiscardMediaBatchMutation,
+    usePrepareMediaBatchTask,
+    useStoreMediaGroupsTask,
+} from '../../../store/media.store';
 
 export type MediaBatchState =
     | { status: 'idle' }
-    | { status: 'running'; verb: 'Sorting' | 'Adding'; progress: Progress | null; onCancel: () => void }
+    | {
+          status: 'running';
+          verb: 'Sorting' | 'Adding';
+          progress: Progress | null;
+          onCancel: () => void;
+      }
     | { status: 'reviewing'; batch: MediaBatch }
     | { status: 'finished'; summary: MediaImportSummary }
     | { status: 'failed'; message: string };
@@ -58,6 +67,8 @@ export function useMediaBatch(): MediaBatchFlow {
 
     const { isRunning, progress, cancel } = storeTask.isRunning ? storeTask : prepareTask;
     const verb = storeTask.isRunning ? 'Adding' : 'Sorting';
-    const state: MediaBatchState = isRunning ? { status: 'running', verb, progress, onCancel: cancel } : settledState;
+    const state: MediaBatchState = isRunning
+        ? { status: 'running', verb, progress, onCancel: cancel }
+        : settledState;
     return { state, pickBatch, storeGroups };
 }

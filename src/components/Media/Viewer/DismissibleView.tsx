@@ -1,7 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+    interpolate,
+    useAnimatedStyle,
+    useSharedValue,
+    withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useStyles } from './style';
@@ -17,7 +22,11 @@ interface DismissibleViewProps extends PropsWithChildren {
 }
 
 /** Its children follow a downward drag, and a long or fast one calls `onDismiss`. */
-export function DismissibleView({ isEnabled, onDismiss, children }: DismissibleViewProps): ReactElement {
+export function DismissibleView({
+    isEnabled,
+    onDismiss,
+    children,
+}: DismissibleViewProps): ReactElement {
     const styles = useStyles();
     const offsetY = useSharedValue(0);
 

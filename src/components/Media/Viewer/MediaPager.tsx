@@ -23,7 +23,12 @@ export function MediaPager({ mediaItems, initialMediaId, onClose }: MediaPagerPr
     const insets = useSafeAreaInsets();
     const { width, height } = useSafeAreaFrame();
     const listRef = useRef<FlatList<Media>>(null);
-    const [initialIndex] = useState(() => Math.max(0, mediaItems.findIndex(({ id }) => id === initialMediaId)));
+    const [initialIndex] = useState(() =>
+        Math.max(
+            0,
+            mediaItems.findIndex(({ id }) => id === initialMediaId),
+        ),
+    );
     const [scrollIndex, setScrollIndex] = useState(initialIndex);
     const [playingId, setPlayingId] = useState<string | null>(initialMediaId);
     const [zoomedId, setZoomedId] = useState<string | null>(null);
@@ -55,10 +60,17 @@ export function MediaPager({ mediaItems, initialMediaId, onClose }: MediaPagerPr
     function renderContent(media: Media, mediaIndex: number): ReactElement {
         if (media.type === 'video') {
             // The bars must not cover the player's own controls.
-            const padding = { paddingTop: insets.top + BAR_HEIGHT, paddingBottom: insets.bottom + BAR_HEIGHT };
+            const padding = {
+                paddingTop: insets.top + BAR_HEIGHT,
+                paddingBottom: insets.bottom + BAR_HEIGHT,
+            };
             return (
                 <View style={[styles.fill, padding]}>
-                    <ViewerVideo media={media} isPlaying={media.id === playingId} onPlay={() => setPlayingId(media.id)} />
+                    <ViewerVideo
+                        media={media}
+                        isPlaying={media.id === playingId}
+                        onPlay={() => setPlayingId(media.id)}
+                    />
                 </View>
             );
         }
@@ -70,7 +82,11 @@ export function MediaPager({ mediaItems, initialMediaId, onClose }: MediaPagerPr
                 onZoomChange={(isPageZoomed) => setZoomedId(isPageZoomed ? media.id : null)}
                 onTap={() => setAreBarsHidden(!areBarsHidden)}
             >
-                <ViewerPhoto media={media} accessibilityLabel={formatMediaLabel(media, mediaIndex)} isFullResolution={media.id === zoomedId} />
+                <ViewerPhoto
+                    media={media}
+                    accessibilityLabel={formatMediaLabel(media, mediaIndex)}
+                    isFullResolution={media.id === zoomedId}
+                />
             </ZoomableView>
         );
     }
@@ -88,11 +104,20 @@ export function MediaPager({ mediaItems, initialMediaId, onClose }: MediaPagerPr
                 initialScrollIndex={initialIndex}
                 initialNumToRender={1}
                 windowSize={3}
-                getItemLayout={(_, itemIndex) => ({ index: itemIndex, length: width, offset: width * itemIndex })}
+                getItemLayout={(_, itemIndex) => ({
+                    index: itemIndex,
+                    length: width,
+                    offset: width * itemIndex,
+                })}
                 scrollEventThrottle={16}
-                onScroll={({ nativeEvent }) => changePage(Math.round(nativeEvent.contentOffset.x / width))}
+                onScroll={({ nativeEvent }) =>
+                    changePage(Math.round(nativeEvent.contentOffset.x / width))
+                }
                 renderItem={({ item, index: itemIndex }) => (
-                    <View aria-hidden={itemIndex !== index} style={[styles.page, { width, height }]}>
+                    <View
+                        aria-hidden={itemIndex !== index}
+                        style={[styles.page, { width, height }]}
+                    >
                         <DismissibleView isEnabled={!isZoomed} onDismiss={onClose}>
                             {renderContent(item, itemIndex)}
                         </DismissibleView>
@@ -100,7 +125,12 @@ export function MediaPager({ mediaItems, initialMediaId, onClose }: MediaPagerPr
                 )}
             />
             {(!areBarsHidden || currentMedia.type === 'video') && (
-                <ViewerBars media={currentMedia} index={index} mediaCount={mediaItems.length} onIndexChange={stepToPage} />
+                <ViewerBars
+                    media={currentMedia}
+                    index={index}
+                    mediaCount={mediaItems.length}
+                    onIndexChange={stepToPage}
+                />
             )}
         </View>
     );

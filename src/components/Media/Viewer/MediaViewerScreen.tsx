@@ -8,7 +8,10 @@ import { QueryPlaceholder } from '../../Common/QueryPlaceholder';
 import { Screen, ScrollContent } from '../../Common/Screen';
 import { MediaPager } from './MediaPager';
 
-export function MediaViewerScreen({ route, navigation }: RootScreenProps<'MediaViewer'>): ReactElement | null {
+export function MediaViewerScreen({
+    route,
+    navigation,
+}: RootScreenProps<'MediaViewer'>): ReactElement | null {
     const { hikeId, mediaId } = route.params;
     const query = useListMediaQuery(hikeId);
     const mediaItems = query.currentData;
@@ -24,7 +27,11 @@ export function MediaViewerScreen({ route, navigation }: RootScreenProps<'MediaV
         return (
             <Screen header={<StackHeader title="Gallery" />}>
                 <ScrollContent>
-                    <QueryPlaceholder query={query} errorTitle="Couldn’t load the photos" skeletonHeights={[360]} />
+                    <QueryPlaceholder
+                        query={query}
+                        errorTitle="Couldn’t load the photos"
+                        skeletonHeights={[360]}
+                    />
                 </ScrollContent>
             </Screen>
         );
@@ -32,7 +39,11 @@ export function MediaViewerScreen({ route, navigation }: RootScreenProps<'MediaV
     return isEmpty ? null : (
         <>
             <StatusBar style="light" />
-            <MediaPager mediaItems={mediaItems} initialMediaId={mediaId} onClose={() => navigation.goBack()} />
+            <MediaPager
+                mediaItems={mediaItems}
+                initialMediaId={mediaId}
+                onClose={() => navigation.goBack()}
+            />
         </>
     );
 }

@@ -34,7 +34,12 @@ function BarAction({ icon, label, isActive, onPress }: BarActionProps): ReactEle
     const styles = useStyles();
     const color = isActive ? 'mint' : 'onSlate';
     return (
-        <Touchable accessibilityLabel={label} aria-selected={isActive} onPress={onPress} style={styles.action}>
+        <Touchable
+            accessibilityLabel={label}
+            aria-selected={isActive}
+            onPress={onPress}
+            style={styles.action}
+        >
             <Icon name={icon} size={24} color={color} />
             <AppText variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
                 {label}
@@ -43,7 +48,12 @@ function BarAction({ icon, label, isActive, onPress }: BarActionProps): ReactEle
     );
 }
 
-export function ViewerBars({ media, index, mediaCount, onIndexChange }: ViewerBarsProps): ReactElement {
+export function ViewerBars({
+    media,
+    index,
+    mediaCount,
+    onIndexChange,
+}: ViewerBarsProps): ReactElement {
     const { hikeId, takenAt } = media;
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -55,11 +65,22 @@ export function ViewerBars({ media, index, mediaCount, onIndexChange }: ViewerBa
             <View style={[styles.topBar, { paddingTop: insets.top + 8 }]}>
                 <IconButton icon="close" accessibilityLabel="Close" onPress={navigation.goBack} />
                 <View style={styles.titles}>
-                    <AppText role="heading" variant="bodyBold" color="onSlate" maxFontSizeMultiplier={1.3} style={styles.centeredText}>
+                    <AppText
+                        role="heading"
+                        variant="bodyBold"
+                        color="onSlate"
+                        maxFontSizeMultiplier={1.3}
+                        style={styles.centeredText}
+                    >
                         {index + 1} of {mediaCount}
                     </AppText>
                     {takenAt && (
-                        <AppText variant="caption" color="onSlate" maxFontSizeMultiplier={1.3} style={styles.centeredText}>
+                        <AppText
+                            variant="caption"
+                            color="onSlate"
+                            maxFontSizeMultiplier={1.3}
+                            style={styles.centeredText}
+                        >
                             {formatShortDate(takenAt)} · {formatTime(takenAt)}
                         </AppText>
                     )}
@@ -71,13 +92,36 @@ export function ViewerBars({ media, index, mediaCount, onIndexChange }: ViewerBa
                 />
             </View>
             <View style={[styles.bottomBar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
-                <Touchable accessibilityLabel="Previous" disabled={index === 0} onPress={() => onIndexChange(index - 1)} style={styles.stepButton}>
+                <Touchable
+                    accessibilityLabel="Previous"
+                    disabled={index === 0}
+                    onPress={() => onIndexChange(index - 1)}
+                    style={styles.stepButton}
+                >
                     <Icon name="chevron-left" size={28} color="onSlate" />
                 </Touchable>
-                <BarAction icon="share-variant-outline" label="Share" onPress={() => shareMedia(media)} />
-                <BarAction icon={isCover ? 'star' : 'star-outline'} label={isCover ? 'Cover' : 'Set as cover'} isActive={isCover} onPress={() => setCover(media)} />
-                <BarAction icon="trash-can-outline" label="Delete" onPress={() => deleteMedia([media])} />
-                <Touchable accessibilityLabel="Next" disabled={index === mediaCount - 1} onPress={() => onIndexChange(index + 1)} style={styles.stepButton}>
+                <BarAction
+                    icon="share-variant-outline"
+                    label="Share"
+                    onPress={() => shareMedia(media)}
+                />
+                <BarAction
+                    icon={isCover ? 'star' : 'star-outline'}
+                    label={isCover ? 'Cover' : 'Set as cover'}
+                    isActive={isCover}
+                    onPress={() => setCover(media)}
+                />
+                <BarAction
+                    icon="trash-can-outline"
+                    label="Delete"
+                    onPress={() => deleteMedia([media])}
+                />
+                <Touchable
+                    accessibilityLabel="Next"
+                    disabled={index === mediaCount - 1}
+                    onPress={() => onIndexChange(index + 1)}
+                    style={styles.stepButton}
+                >
                     <Icon name="chevron-right" size={28} color="onSlate" />
                 </Touchable>
             </View>

@@ -14,7 +14,11 @@ function UnavailableNotice({ type }: Pick<Media, 'type'>): ReactElement {
     const styles = useStyles();
     return (
         <View style={styles.unavailable}>
-            <Icon name={type === 'video' ? 'video-off-outline' : 'image-off-outline'} size={48} color="onSlateSecondary" />
+            <Icon
+                name={type === 'video' ? 'video-off-outline' : 'image-off-outline'}
+                size={48}
+                color="onSlateSecondary"
+            />
             <AppText variant="heading" color="onSlate" style={styles.centeredText}>
                 This {type} can’t be shown
             </AppText>
@@ -32,7 +36,11 @@ interface ViewerPhotoProps {
     isFullResolution: boolean;
 }
 
-export function ViewerPhoto({ media, accessibilityLabel, isFullResolution }: ViewerPhotoProps): ReactElement {
+export function ViewerPhoto({
+    media,
+    accessibilityLabel,
+    isFullResolution,
+}: ViewerPhotoProps): ReactElement {
     const styles = useStyles();
     const { fileStore } = useAdapters();
     const thumbnailUri = useThumbnailUri(media, 'small');
@@ -72,13 +80,29 @@ export function ViewerVideo({ media, isPlaying, onPlay }: ViewerVideoProps): Rea
         return <UnavailableNotice type="video" />;
     }
     if (isPlaying) {
-        return <VideoPlayer uri={fileStore.documentDirectoryUri + media.fileUri} onError={() => setHasFailed(true)} />;
+        return (
+            <VideoPlayer
+                uri={fileStore.documentDirectoryUri + media.fileUri}
+                onError={() => setHasFailed(true)}
+            />
+        );
     }
     return (
         <View style={styles.fill}>
-            {posterUri ? <Image source={{ uri: posterUri }} contentFit="contain" cachePolicy="memory" style={styles.fill} /> : null}
+            {posterUri ? (
+                <Image
+                    source={{ uri: posterUri }}
+                    contentFit="contain"
+                    cachePolicy="memory"
+                    style={styles.fill}
+                />
+            ) : null}
             <View style={styles.overlay}>
-                <Touchable accessibilityLabel="Play video" onPress={onPlay} style={styles.playButton}>
+                <Touchable
+                    accessibilityLabel="Play video"
+                    onPress={onPlay}
+                    style={styles.playButton}
+                >
                     <Icon name="play" size={44} color="onSlate" />
                 </Touchable>
             </View>

@@ -24,7 +24,14 @@ interface ZoomableViewProps extends PropsWithChildren {
 }
 
 /** Pinch and double tap zoom its children, and a drag moves them while they are zoomed. */
-export function ZoomableView({ imageSize, pageSize, isZoomed, onZoomChange, onTap, children }: ZoomableViewProps): ReactElement {
+export function ZoomableView({
+    imageSize,
+    pageSize,
+    isZoomed,
+    onZoomChange,
+    onTap,
+    children,
+}: ZoomableViewProps): ReactElement {
     const styles = useStyles();
     const fittedSize = fitImage(imageSize, pageSize);
     const scale = useSharedValue(1);
@@ -65,7 +72,14 @@ export function ZoomableView({ imageSize, pageSize, isZoomed, onZoomChange, onTa
         })
         .onEnd(({ velocityX, velocityY }) => {
             const zoom = getZoom();
-            setZoom({ ...zoom, x: zoom.x + velocityX * MOMENTUM_SEC, y: zoom.y + velocityY * MOMENTUM_SEC }, true);
+            setZoom(
+                {
+                    ...zoom,
+                    x: zoom.x + velocityX * MOMENTUM_SEC,
+                    y: zoom.y + velocityY * MOMENTUM_SEC,
+                },
+                true,
+            );
         });
     const doubleTap = Gesture.Tap()
         .numberOfTaps(2)
@@ -86,7 +100,10 @@ export function ZoomableView({ imageSize, pageSize, isZoomed, onZoomChange, onTa
 
     return (
         <GestureDetector
-            gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), Gesture.Exclusive(doubleTap, tap))}
+            gesture={Gesture.Race(
+                Gesture.Simultaneous(pinch, pan),
+                Gesture.Exclusive(doubleTap, tap),
+            )}
             touchAction={isZoomed ? 'none' : 'pan-x'}
         >
             <View collapsable={false} style={styles.fill}>

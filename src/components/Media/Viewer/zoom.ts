@@ -33,7 +33,12 @@ export function clampZoom({ scale, x, y }: Zoom, image: ImageSize, page: ImageSi
 }
 
 /** Multiplies the scale by `factor`. The image point under `focus`, in page points, stays there. */
-export function scaleZoom(zoom: Zoom, factor: number, focus: { x: number; y: number }, page: ImageSize): Zoom {
+export function scaleZoom(
+    zoom: Zoom,
+    factor: number,
+    focus: { x: number; y: number },
+    page: ImageSize,
+): Zoom {
     'worklet';
     const scale = Math.min(MAX_SCALE, Math.max(1, zoom.scale * factor));
     const ratio = scale / zoom.scale;
