@@ -1,4 +1,5 @@
 import { computeSha256 } from '../../src/native/sha256';
+import { VideoPlayer } from '../../src/native/VideoPlayer';
 import type { Adapters } from '../../src/ports/adapters';
 import type { Database } from '../../src/ports/database';
 import type { FileStore } from '../../src/ports/fileStore';
@@ -7,6 +8,7 @@ import { createPreviewHealthSource } from '../health/previewHealthSource';
 import { chooseFiles, downloadFile } from './browserFiles';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewDialogs } from './previewDialogs';
+import { createPreviewMediaPicker, createPreviewThumbnailRenderer } from './previewMedia';
 
 function doNothing(): void {}
 
@@ -17,6 +19,7 @@ function createRemoteFileStore(device: Device): FileStore {
             'getFileSize',
             'hasDirectory',
             'listDirectory',
+            'listEntryNames',
             'createDirectory',
             'readBytes',
             'appendToFile',
@@ -64,10 +67,7 @@ export function createPreviewAdapters(device: Device): Adapters {
         ]),
         documentInbox: createRemotePort(device, 'documentInbox', ['deleteCopies']),
         systemBackup: createRemotePort(device, 'systemBackup', ['excludeAppData']),
-        thumbnailRenderer: createRemotePort(device, 'thumbnailRenderer', [
-            'resizeImage',
-            'extractVideoFrame',
-        ]),
+        thumbnailRenderer: createPreviewThumbnailRenderer(device),
         healthSource: createPreviewHealthSource({ permissionStatus: 'undetermined' }),
         computeSha256,
         generateId: () => crypto.randomUUID(),
@@ -76,6 +76,7 @@ export function createPreviewAdapters(device: Device): Adapters {
         fileSharer: { shareFile: downloadFile },
         getFirstWeekday: () => 1,
         haptics: { playSelection: doNothing, playSuccess: doNothing, playError: doNothing },
+        mediaPicker: createPreviewMediaPicker(device),
         hideSplashScreen: doNothing,
         interceptBackButton: () => doNothing,
         async openSystemSettings() {
@@ -86,5 +87,6 @@ export function createPreviewAdapters(device: Device): Adapters {
             });
         },
         DateTimePicker: PreviewDateTimePicker,
+        VideoPlayer,
     };
 }

@@ -1,10 +1,12 @@
 import { HEALTH_SCENARIOS } from './health';
 import { INSIGHTS_SCENARIOS } from './insights';
 import { JOURNAL_SCENARIOS } from './journal';
+import { MEDIA_SCENARIOS } from './media';
 import type { Scenario } from './scenario';
 
 export const SCENARIOS: Record<string, Scenario | undefined> = {
     ...INSIGHTS_SCENARIOS,
     ...JOURNAL_SCENARIOS,
+    ...MEDIA_SCENARIOS,
     ...HEALTH_SCENARIOS,
 };

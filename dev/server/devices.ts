@@ -6,6 +6,7 @@ import path from 'node:path';
 import { createServiceContext } from '../../src/services/context';
 import { createNodeAdapters } from '../../test/support/nodeAdapters';
 import { closeNodeDatabases } from '../../test/support/nodeDatabase';
+import { readPhotoMetadata } from '../../test/support/nodeMediaFiles';
 import { createSandbox, type Sandbox } from '../../test/support/sandbox';
 import { SEEDS, type SeedName } from './seeds';
 
@@ -24,6 +25,7 @@ export interface DeviceRegistry {
 function createServerDevice(sandbox: Sandbox): ServerDevice {
     const adapters = createNodeAdapters(sandbox);
     const ports: Record<string, object> = { ...adapters };
+    ports.photos = { readPhotoMetadata: (uri: string) => readPhotoMetadata(sandbox, uri) };
     ports.connections = {
         // A connection cannot be sent, so it becomes a port named after its file.
         async openDatabase(directoryUri: string, fileName: string) {

@@ -1,7 +1,12 @@
 import type { ServiceContext } from '../../src/services/context';
 import { updateHike } from '../../src/storage/hike.repository';
 import { SCHEMA_VERSION } from '../../src/storage/migrations';
-import { JOURNAL_DIRECTORY, JOURNAL_FILE_NAME } from '../../src/storage/paths';
+import {
+    JOURNAL_DIRECTORY,
+    JOURNAL_FILE_NAME,
+    MEDIA_DIRECTORY,
+    THUMBNAIL_DIRECTORY,
+} from '../../src/storage/paths';
 import { listPlaceSummaries, updatePlace } from '../../src/storage/place.repository';
 import { seedDemoJournal } from '../demo/seedDemoJournal';
 import { seedLargeJournal } from '../demo/seedLargeJournal';
@@ -29,12 +34,20 @@ async function seedUnreadableJournal({ fileStore }: ServiceContext): Promise<voi
     await fileStore.appendToFile(directoryUri + JOURNAL_FILE_NAME, 'not SQLite '.repeat(500));
 }
 
+async function seedMissingMedia(context: ServiceContext): Promise<void> {
+    const { fileStore } = context;
+    await seedDemoJournal(context);
+    await fileStore.deleteEntry(fileStore.documentDirectoryUri + MEDIA_DIRECTORY);
+    await fileStore.deleteEntry(fileStore.cacheDirectoryUri + THUMBNAIL_DIRECTORY);
+}
+
 /** The contents that a preview device can start with. Each is built once per server run. */
 export const SEEDS = {
     empty: async () => undefined,
     demo: seedDemoJournal,
     large: (context) => seedLargeJournal(context, 2000),
     longTitles: seedLongTitles,
+    missingMedia: seedMissingMedia,
     newer: ({ journal }) =>
         journal.write((sql) => sql.execute(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`)),
     unreadable: seedUnreadableJournal,

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from '../ports/fileStore';
 
@@ -26,6 +27,9 @@ export function createFileStore(): FileStore {
                 sizeBytes: entry instanceof File ? entry.size : 0,
             }));
         },
+        // `Directory.list` is synchronous, and only the legacy module lists on another thread.
+        listEntryNames: async (directoryUri) =>
+            new Directory(directoryUri).exists ? readDirectoryAsync(directoryUri) : [],
         async createDirectory(directoryUri) {
             new Directory(directoryUri).create({ intermediates: true, idempotent: true });
         },

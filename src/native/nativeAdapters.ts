@@ -14,10 +14,12 @@ import { createFileStore } from './fileStore';
 import { getFirstWeekday } from './firstWeekday';
 import { haptics } from './haptics';
 import { healthSource } from './health/healthSource';
+import { createMediaPicker } from './mediaPicker';
 import { createNativePlaceIndex } from './placeIndex';
 import { createNativePrivacyAdapters } from './privacy';
 import { computeSha256 } from './sha256';
 import { createThumbnailRenderer } from './thumbnailRenderer';
+import { VideoPlayer } from './VideoPlayer';
 
 function interceptBackButton(onPress: () => void): () => void {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -46,9 +48,11 @@ export function createNativeAdapters(): Adapters {
         fileSharer: { shareFile: (fileUri, mimeType) => shareAsync(fileUri, { mimeType }) },
         getFirstWeekday,
         haptics,
+        mediaPicker: createMediaPicker(fileStore),
         hideSplashScreen: hide,
         interceptBackButton,
         openSystemSettings: () => Linking.openSettings(),
         DateTimePicker,
+        VideoPlayer,
     };
 }

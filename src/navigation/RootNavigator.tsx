@@ -6,6 +6,11 @@ import { useMemo, type ReactElement } from 'react';
 import { HealthImportScreen } from '../components/HealthImport/HealthImportScreen';
 import { HikeDetailScreen } from '../components/HikeDetail/HikeDetailScreen';
 import { HikeEditorScreen } from '../components/HikeEditor/HikeEditorScreen';
+import { MediaBatchScreen } from '../components/Media/Batch/MediaBatchScreen';
+import { CoverPickerScreen } from '../components/Media/CoverPickerScreen';
+import { MediaGridScreen } from '../components/Media/MediaGridScreen';
+import { useMediaCleanup } from '../components/Media/useMediaCleanup';
+import { MediaViewerScreen } from '../components/Media/Viewer/MediaViewerScreen';
 import { PlaceDetailScreen } from '../components/Places/PlaceDetailScreen';
 import { PlaceEditorScreen } from '../components/Places/PlaceEditorScreen';
 import { useColors } from '../providers/ThemeProvider';
@@ -19,6 +24,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator(): ReactElement {
     const colors = useColors();
     const theme = useMemo(() => buildNavigationTheme(colors), [colors]);
+    useMediaCleanup();
     return (
         <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
             <BottomSheetModalProvider>
@@ -28,6 +34,14 @@ export function RootNavigator(): ReactElement {
                     <Stack.Screen name="HikeEditor" component={HikeEditorScreen} />
                     <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
                     <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
+                    <Stack.Screen name="MediaGrid" component={MediaGridScreen} />
+                    <Stack.Screen
+                        name="MediaViewer"
+                        component={MediaViewerScreen}
+                        options={{ animation: 'fade', gestureEnabled: false }}
+                    />
+                    <Stack.Screen name="CoverPicker" component={CoverPickerScreen} />
+                    <Stack.Screen name="MediaBatch" component={MediaBatchScreen} />
                     <Stack.Screen name="HealthImport" component={HealthImportScreen} />
                 </Stack.Navigator>
             </BottomSheetModalProvider>

@@ -18,6 +18,10 @@ export type RootStackParamList = {
     PlaceDetail: { placeId: string };
     /** `coordinate` is a point picked on the map, which the form shows read-only. */
     PlaceEditor: { placeId?: string; coordinate?: Coordinate };
+    MediaGrid: { hikeId: string };
+    MediaViewer: { hikeId: string; mediaId: string };
+    CoverPicker: { hikeId: string };
+    MediaBatch: undefined;
     GpxImport: { hikeId?: string };
     HealthImport: { hikeId?: string };
 };

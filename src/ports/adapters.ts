@@ -11,9 +11,11 @@ import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
 import type { HealthSource } from './healthSource';
 import type { KeyValueStore } from './keyValueStore';
+import type { MediaPicker } from './mediaPicker';
 import type { PlaceIndex } from './placeIndex';
 import type { DocumentInbox, SystemBackup } from './privacy';
 import type { ThumbnailRenderer } from './thumbnailRenderer';
+import type { VideoPlayerProps } from './videoPlayer';
 
 /** The ports that need no screen. Services use these, on the phone and in Node. */
 export interface ServiceAdapters {
@@ -40,9 +42,11 @@ export interface Adapters extends ServiceAdapters {
     /** Returns the day on which the locale's week starts. */
     getFirstWeekday: () => Weekday;
     haptics: Haptics;
+    mediaPicker: MediaPicker;
     hideSplashScreen: () => void;
     /** Sends Android's back button to `onPress` until the returned function is called. */
     interceptBackButton: (onPress: () => void) => () => void;
     openSystemSettings: () => Promise<void>;
     DateTimePicker: ComponentType<DateTimePickerProps>;
+    VideoPlayer: ComponentType<VideoPlayerProps>;
 }

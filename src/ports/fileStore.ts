@@ -16,6 +16,8 @@ export interface FileStore {
     hasDirectory(directoryUri: string): Promise<boolean>;
     /** Returns an empty list when the directory does not exist. */
     listDirectory(directoryUri: string): Promise<DirectoryEntry[]>;
+    /** Like `listDirectory` without the sizes, so a large directory does not block the screen. */
+    listEntryNames(directoryUri: string): Promise<string[]>;
     /** Creates missing parents, and accepts an existing directory. */
     createDirectory(directoryUri: string): Promise<void>;
     /** Returns fewer than `byteCount` bytes at the end of the file. */

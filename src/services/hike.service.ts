@@ -2,8 +2,10 @@ import { UserFacingError } from '../domain/errors';
 import { buildHike } from '../domain/hike';
 import { FIGURE_NAMES, type HikeChanges } from '../domain/input/hikeForm';
 import { deleteHikeRow, findHike, insertHike, updateHike } from '../storage/hike.repository';
+import { listHikeMedia } from '../storage/media.repository';
 import { replacePlaceLinks } from '../storage/placeLink.repository';
 import type { ServiceContext } from './context';
+import { deleteRowsAndFiles } from './media.service';
 
 /** Stores a manual hike and returns its id. */
 export async function createHike(
@@ -49,6 +51,10 @@ export function editHike(
     });
 }
 
-export function deleteHike({ journal }: ServiceContext, hikeId: string): Promise<void> {
-    return journal.write((sql) => deleteHikeRow(sql, hikeId));
+export function deleteHike(context: ServiceContext, hikeId: string): Promise<void> {
+    return deleteRowsAndFiles(context, async (sql) => {
+        const mediaItems = await listHikeMedia(sql, hikeId);
+        await deleteHikeRow(sql, hikeId);
+        return mediaItems;
+    });
 }

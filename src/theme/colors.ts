@@ -10,6 +10,7 @@ const constantColors = {
     scrim: 'rgba(13, 22, 24, 0.68)',
     backdrop: 'rgba(13, 22, 24, 0.5)',
     shadow: 'rgba(13, 22, 24, 0.18)',
+    viewerBackground: '#000000',
     unsavedSpot: '#7C8A8E',
     gradeGentle: '#2A9D87',
     gradeSteep: '#E09A1B',

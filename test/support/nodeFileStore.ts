@@ -32,6 +32,10 @@ export function createNodeFileStore({ rootDirectory, rootUri, resolvePath }: San
                     : [];
             });
         },
+        async listEntryNames(directoryUri) {
+            const directory = resolvePath(directoryUri);
+            return existsSync(directory) ? fs.readdir(directory) : [];
+        },
         async createDirectory(directoryUri) {
             await fs.mkdir(resolvePath(directoryUri), { recursive: true });
         },

@@ -16,6 +16,10 @@ function FakeDateTimePicker(props) {
     return <Pressable testID="date-time-picker" {...props} />;
 }
 
+function FakeVideoPlayer(props) {
+    return <Pressable testID="video-player" {...props} />;
+}
+
 function createTestAdapters(context: TestContext): Adapters {
     return {
         ...context,
@@ -25,10 +29,12 @@ function createTestAdapters(context: TestContext): Adapters {
         fileSharer: { shareFile: jest.fn(async () => undefined) },
         getFirstWeekday: () => 1,
         haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
+        mediaPicker: { pickMedia: jest.fn(async () => ({ files: [], unsupportedNames: [] })) },
         hideSplashScreen: jest.fn(),
         interceptBackButton: jest.fn(() => () => undefined),
         openSystemSettings: jest.fn(async () => undefined),
         DateTimePicker: FakeDateTimePicker,
+        VideoPlayer: FakeVideoPlayer,
     };
 }
 

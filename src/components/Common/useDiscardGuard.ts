@@ -16,13 +16,16 @@ export const DISCARD_CONFIRMATION: Confirmation = {
  * Asks before the screen closes with unsaved changes, by button or by gesture. Returns a function
  * that turns the guard off, to call after a save.
  */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+export function useDiscardGuard(
+    hasChanges: boolean,
+    confirmation = DISCARD_CONFIRMATION,
+): () => void {
     const navigation = useNavigation();
     const { dialogs } = useAdapters();
     const isReleasedRef = useRef(false);
 
     usePreventRemove(hasChanges, async ({ data }) => {
-        if (isReleasedRef.current || (await dialogs.requestConfirmation(DISCARD_CONFIRMATION))) {
+        if (isReleasedRef.current || (await dialogs.requestConfirmation(confirmation))) {
             navigation.dispatch(data.action);
         }
     });

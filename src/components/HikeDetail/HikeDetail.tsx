@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import type { HikeOverview } from '../../domain/hike';
 import { Card } from '../Common/Card';
 import { MessageCard } from '../Common/MessageCard';
-import { HikeCover } from '../HikeList/HikeCover';
 import { RouteThumbnail } from '../HikeList/RouteThumbnail';
+import { CoverButton } from '../Media/CoverButton';
+import { MediaSection } from '../Media/MediaSection';
 import { CoverPage } from './CoverPage';
 import { HikeActions } from './HikeActions';
 import { HikeNotes } from './HikeNotes';
@@ -17,10 +18,11 @@ export function HikeDetail({ overview }: { overview: HikeOverview }): ReactEleme
     return (
         <CoverPage
             title={hike.title}
-            cover={<HikeCover overview={overview} />}
+            cover={<CoverButton overview={overview} />}
             actions={<HikeActions overview={overview} />}
         >
             <HikeSummaryCard hike={hike} />
+            <MediaSection hikeId={hike.id} />
             <HikeNotes hike={hike} />
             {outline ? (
                 <Card>

@@ -17,6 +17,12 @@ export function AddMenu(): ReactElement {
                     icon: 'file-import-outline',
                     onPress: () => navigation.navigate('GpxImport', {}),
                 },
+                {
+                    title: 'Add photos to many hikes',
+                    subtitle: 'Sorted onto your hikes by when you took them',
+                    icon: 'image-multiple-outline',
+                    onPress: () => navigation.navigate('MediaBatch'),
+                },
             ]}
         />
     );

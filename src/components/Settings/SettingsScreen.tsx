@@ -24,6 +24,11 @@ export function SettingsScreen(): ReactElement {
                         title="Import GPX files"
                         onPress={() => navigation.navigate('GpxImport', {})}
                     />
+                    <ListRow
+                        icon="image-multiple-outline"
+                        title="Add photos to many hikes"
+                        onPress={() => navigation.navigate('MediaBatch')}
+                    />
                 </RowGroup>
             </ScrollContent>
         </Screen>
