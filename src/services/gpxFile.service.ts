@@ -10,7 +10,7 @@ import type { ServiceContext } from './context';
 import { createYielder } from './scheduling';
 import { runInTemporaryDirectory } from './temporaryFiles';
 
-const CHUNK_BYTE_COUNT = 128 * 1024;
+export const CHUNK_BYTE_COUNT = 128 * 1024;
 /** A smaller file is parsed to its end within a few seconds on a phone. */
 const MIN_PRECHECK_BYTE_COUNT = 10_000_000;
 

@@ -1,6 +1,6 @@
 import { PbfReader, PbfWriter } from 'pbf';
 
-import { UNITS_PER_DEGREE, UNITS_PER_METER } from '../domain/route/precision';
+import { isStorable, UNITS_PER_DEGREE, UNITS_PER_METER } from '../domain/route/precision';
 import { splitSegments } from '../domain/route/segments';
 import type { RoutePoint } from '../domain/route/types';
 
@@ -43,7 +43,7 @@ export function encodePoints(points: readonly RoutePoint[]): Uint8Array {
         let previousSteps = 0;
         for (let index = 0; index < points.length; index++) {
             const value = points[index][name];
-            if (value === null || !Number.isFinite(value)) {
+            if (!isStorable(value)) {
                 writer.writeVarint(NULL_CODE);
                 continue;
             }
@@ -64,24 +64,21 @@ function assertIntact(condition: boolean, cause: string): asserts condition {
     }
 }
 
-function readColumn(
-    reader: PbfReader,
-    pointCount: number,
-    unitCount: number,
-): (number | null)[] | null {
+/** Returns NaN for each null. */
+function readColumn(reader: PbfReader, pointCount: number, unitCount: number): Float64Array {
+    const values = new Float64Array(pointCount);
     const stepSize = reader.readVarint();
     if (stepSize === 0) {
-        return null;
+        return values.fill(NaN);
     }
     assertIntact(stepSize === 1 || stepSize === 1000, `stepSize is ${stepSize}`);
-    const values = new Array<number | null>(pointCount);
     let steps = 0;
     for (let index = 0; index < pointCount; index++) {
         const code = reader.readVarint();
         if (code === NULL_CODE) {
-            values[index] = null;
+            values[index] = NaN;
         } else {
-            steps += code % 2 === 0 ? -code / 2 : (code - 1) / 2;
+            steps += code & 1 ? (code - 1) / 2 : -code / 2;
             values[index] = (steps * stepSize) / unitCount;
         }
     }
@@ -110,22 +107,22 @@ export function decodePoints(bytes: Uint8Array): RoutePoint[] {
     );
     assertIntact(reader.pos === bytes.length, `it ends at byte ${reader.pos} of ${bytes.length}`);
 
-    const points: RoutePoint[] = [];
-    segmentLengths.forEach((segmentLength, segmentIndex) => {
-        const endIndex = points.length + segmentLength;
-        for (let index = points.length; index < endIndex; index++) {
-            const lat = lats?.[index] ?? null;
-            const lon = lons?.[index] ?? null;
-            assertIntact(lat !== null && lon !== null, 'a point has no position');
-            points.push({
+    const points = new Array<RoutePoint>(pointCount);
+    let index = 0;
+    for (let segmentIndex = 0; segmentIndex < segmentCount; segmentIndex++) {
+        for (const endIndex = index + segmentLengths[segmentIndex]; index < endIndex; index++) {
+            const lat = lats[index];
+            const lon = lons[index];
+            assertIntact(!Number.isNaN(lat + lon), 'a point has no position');
+            points[index] = {
                 lat,
                 lon,
-                altM: altitudesM && altitudesM[index],
-                timeMs: timesMs && timesMs[index],
-                heartRateBpm: heartRatesBpm && heartRatesBpm[index],
+                altM: Number.isNaN(altitudesM[index]) ? null : altitudesM[index],
+                timeMs: Number.isNaN(timesMs[index]) ? null : timesMs[index],
+                heartRateBpm: Number.isNaN(heartRatesBpm[index]) ? null : heartRatesBpm[index],
                 segmentIndex,
-            });
+            };
         }
-    });
+    }
     return points;
 }

@@ -7,7 +7,8 @@ import { getMovingTimesSec } from './movingTime';
 import { cleanPositions, removeOriginPoints, type Segment } from './positions';
 import { roundPoint } from './precision';
 import { splitSegments } from './segments';
-import { cleanTimestamps, sortSegmentsByTime } from './timestamps';
+import { sortSegmentsByTime, splitMergedRecordings } from './timeOrder';
+import { cleanTimestamps } from './timestamps';
 import type { RouteAnalysis, RoutePoint } from './types';
 
 /** Joins the segments' cumulative series, each continuing from the total of those before it. */
@@ -88,7 +89,8 @@ function analyzeElevation(segments: Segment[]): {
 /** Computes every figure of a route, as docs/figures.md describes. It never changes its input. */
 export function analyzeRoute(recordedPoints: readonly RoutePoint[]): RouteAnalysis {
     const roundedPoints = removeOriginPoints(recordedPoints.map(roundPoint));
-    const segments = sortSegmentsByTime(cleanPositions(splitSegments(roundedPoints)));
+    const pointsBySegment = splitSegments(roundedPoints).flatMap(splitMergedRecordings);
+    const segments = sortSegmentsByTime(cleanPositions(pointsBySegment));
     const points = joinPoints(segments);
     const distancesM = joinCumulativeSeries(segments.map((segment) => segment.distancesM));
     const distanceM = distancesM.at(-1) ?? 0;

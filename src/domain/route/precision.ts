@@ -4,13 +4,21 @@ import type { RoutePoint } from './types';
 export const UNITS_PER_DEGREE = 1e7;
 export const UNITS_PER_METER = 10;
 
+/** A larger value is a placeholder, such as 1e25, and has no exact varint. */
+const MAX_STORED_VALUE = 1e14;
+
+/** False for null, NaN and a value too large to store. Each of them is stored as null. */
+export function isStorable(value: number | null): value is number {
+    return value !== null && value > -MAX_STORED_VALUE && value < MAX_STORED_VALUE;
+}
+
 /** Adding 0 turns -0 into 0. */
 function roundToUnit(value: number, unitCount: number): number {
     return Math.round(value * unitCount) / unitCount + 0;
 }
 
 function roundOptional(value: number | null, unitCount: number): number | null {
-    return value === null || !Number.isFinite(value) ? null : roundToUnit(value, unitCount);
+    return isStorable(value) ? roundToUnit(value, unitCount) : null;
 }
 
 /** Returns the point as it is after storage. The analysis starts from this, so figures never drift. */

@@ -1,7 +1,5 @@
-import sortBy from 'lodash/sortBy';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 
-import type { Segment } from './positions';
 import type { RoutePoint } from './types';
 
 /** Earlier and later values are the placeholders and overflows of route planners and receivers. */
@@ -21,17 +19,6 @@ export interface TimeRange {
 
 export function hasPlausibleTime(point: RoutePoint): point is TimedPoint {
     return point.timeMs !== null && point.timeMs >= MIN_TIME_MS && point.timeMs < MAX_TIME_MS;
-}
-
-/** Keeps the given order unless every segment has a time. */
-export function sortSegmentsByTime(segments: Segment[]): Segment[] {
-    // The middle of a segment is safer than its start, where receivers write stale times.
-    const findTimeMs = ({ points }: Segment): number | undefined =>
-        (points.slice(points.length >> 1).find(hasPlausibleTime) ?? points.find(hasPlausibleTime))
-            ?.timeMs;
-    return segments.length > 1 && segments.every(findTimeMs)
-        ? sortBy(segments, findTimeMs)
-        : segments;
 }
 
 /** Returns the longest subsequence whose times never decrease. */
