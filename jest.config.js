@@ -17,6 +17,7 @@ const untranspiledPackages = [
     'react-error-boundary',
     'supercluster',
     'kdbush',
+    'saxen',
     '@exodus',
     'pbf',
 ];
