@@ -15,6 +15,8 @@ export type MapType = 'standard' | 'satellite';
 export interface MapViewProps {
     /** The map fits this box when it mounts and whenever the object's identity changes. */
     focusBounds: Bounds;
+    /** Replaces the zoom that would fit `focusBounds`. */
+    focusZoom?: number;
     insets?: MapInsets;
     lines: MapLine[];
     /** A distance marker, an unsaved place or a label is hidden where it would cover another. */

@@ -7,7 +7,7 @@ import {
     type Coordinate,
 } from '../geo';
 
-export const WORLD_BOUNDS: Bounds = { minLat: -56, maxLat: 72, minLon: -165, maxLon: 180 };
+const DEFAULT_WORLD_CENTER_LON = 15;
 
 function buildBounds(center: Coordinate, latRadius: number, lonRadius: number): Bounds {
     const lonSpan = Math.min(360, 2 * lonRadius);
@@ -18,6 +18,10 @@ function buildBounds(center: Coordinate, latRadius: number, lonRadius: number): 
         minLon,
         maxLon: minLon + lonSpan,
     };
+}
+
+export function getWorldBounds(centerLon = DEFAULT_WORLD_CENTER_LON): Bounds {
+    return buildBounds({ lat: 0, lon: centerLon }, 90, 180);
 }
 
 export function getBoundsAround(center: Coordinate, radiusM: number): Bounds {

@@ -69,7 +69,7 @@ export function getCoordinateAt(screenPoint: Point, camera: Camera, size: Size):
 }
 
 /** Returns the camera that centres `bounds` in the part of the view that `insets` leave free. */
-export function fitCamera(bounds: Bounds, size: Size, insets: MapInsets = NO_INSETS): Camera {
+export function fitCamera(bounds: Bounds, size: Size, insets = NO_INSETS, zoom?: number): Camera {
     const northWest = projectCoordinate({ lat: bounds.maxLat, lon: bounds.minLon });
     const southEast = projectCoordinate({ lat: bounds.minLat, lon: bounds.maxLon });
     const freeHeight = size.height - insets.top - insets.bottom;
@@ -80,7 +80,7 @@ export function fitCamera(bounds: Bounds, size: Size, insets: MapInsets = NO_INS
     const camera = {
         x: (northWest.x + southEast.x) / 2,
         y: (northWest.y + southEast.y) / 2,
-        zoom: limitZoom(Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / TILE_SIZE)), size),
+        zoom: limitZoom(zoom ?? Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / TILE_SIZE)), size),
     };
     return panCamera(camera, { x: 0, y: (insets.top - insets.bottom) / 2 }, size);
 }

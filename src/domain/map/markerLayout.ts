@@ -1,6 +1,8 @@
 import sortBy from 'lodash/sortBy';
 
-import type { MapMarker, MarkerAppearance, Point } from './types';
+import { getScreenPoint } from './camera';
+import { projectCoordinate } from './mercator';
+import type { Camera, MapMarker, MarkerAppearance, Point, Size } from './types';
 
 export interface Box {
     left: number;
@@ -33,6 +35,10 @@ export function getMarkerDiameter(appearance: MarkerAppearance): number {
         return DIAMETERS[appearance.type];
     }
     return appearance.isSelected ? 40 : appearance.isSaved ? 30 : 24;
+}
+
+export function isPressableMarker({ appearance }: MapMarker): boolean {
+    return ['place', 'hike', 'cluster', 'photo'].includes(appearance.type);
 }
 
 export function getLabelWidth(label: string): number {
@@ -91,8 +97,11 @@ export interface MarkerLayout {
 
 export function layOutMarkers(
     markers: readonly MapMarker[],
-    getPoint: (marker: MapMarker) => Point,
+    camera: Camera,
+    size: Size,
 ): MarkerLayout {
+    const getPoint = ({ coordinate }: MapMarker): Point =>
+        getScreenPoint(projectCoordinate(coordinate), camera, size);
     const occupiedBoxes: Box[] = [];
     const shownMarkers = new Map<string, MapMarker>();
     for (const marker of sortBy(markers, getRank)) {

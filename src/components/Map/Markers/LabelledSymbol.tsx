@@ -1,0 +1,30 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { getLabelWidth } from '../../../domain/map/markerLayout';
+import { useStyles } from './style';
+
+interface LabelledSymbolProps extends PropsWithChildren {
+    label: string;
+    isStrong?: boolean;
+}
+
+/** An empty row above balances the label, because both maps anchor a marker at its centre. */
+export function LabelledSymbol({ label, isStrong, children }: LabelledSymbolProps): ReactElement {
+    const styles = useStyles();
+    return (
+        <View style={styles.symbol}>
+            <View style={styles.labelRow} />
+            {children}
+            <View style={[styles.labelRow, { width: getLabelWidth(label) }]}>
+                <Text
+                    allowFontScaling={false}
+                    numberOfLines={1}
+                    style={[styles.label, isStrong && styles.strongLabel]}
+                >
+                    {label}
+                </Text>
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,81 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getViewport } from '../../../domain/map/camera';
+import type { Box, MarkerLayout } from '../../../domain/map/markerLayout';
+import { findNearbyArea, getSpotKey } from '../../../domain/map/spots';
+import { selectSummitLabels } from '../../../domain/map/summitLabels';
+import type { Shape } from '../../../domain/map/svgPath';
+import type { Camera, MapInsets, Size } from '../../../domain/map/types';
+import { useFindNearbySpotsQuery } from '../../../store/map.store';
+import { LabelledSymbol } from '../Markers/LabelledSymbol';
+import { Anchor, type AnchorSpace } from './Anchor';
+import { useStyles } from './style';
+
+const MAX_SUMMIT_COUNT = 40;
+const EDGE_MARGIN = 4;
+
+interface SummitLabelsProps extends AnchorSpace {
+    camera: Camera;
+    insets: MapInsets;
+    markerLayout: MarkerLayout;
+    routeShapes: Shape[];
+}
+
+/** Returns the corners that the scale bar, the zoom buttons and a screen's own button cover. */
+function getControlBoxes({ width, height }: Size, insets: MapInsets): Box[] {
+    const bottom = height - insets.bottom;
+    return [
+        { left: 0, right: 120, top: bottom - 40, bottom },
+        { left: width - 64, right: width, top: bottom - 112, bottom },
+        { left: width - 64, right: width, top: 0, bottom: insets.top + 60 },
+    ];
+}
+
+/** Names the summits in view. Without the gazetteer the map simply has no names. */
+export function SummitLabels(props: SummitLabelsProps): ReactElement {
+    const { camera, liveCamera, size, insets, markerLayout, routeShapes } = props;
+    const styles = useStyles();
+    const area = findNearbyArea(getViewport(camera, size));
+    const { data } = useFindNearbySpotsQuery(
+        area ? { ...area, kinds: ['summit'], maxCount: MAX_SUMMIT_COUNT } : skipToken,
+    );
+    const summits = area && data;
+
+    const labelledSummits = useMemo(() => {
+        const markerLabels = markerLayout.markers.map(({ appearance }) =>
+            appearance.type === 'place' ? appearance.label : undefined,
+        );
+        const unmarkedSummits = (summits ?? []).filter(({ name }) => !markerLabels.includes(name));
+        return selectSummitLabels(unmarkedSummits, {
+            camera,
+            size,
+            routeShapes,
+            area: {
+                left: EDGE_MARGIN,
+                right: size.width - EDGE_MARGIN,
+                top: insets.top + EDGE_MARGIN,
+                bottom: size.height - insets.bottom - EDGE_MARGIN,
+            },
+            occupiedBoxes: [...markerLayout.occupiedBoxes, ...getControlBoxes(size, insets)],
+        });
+    }, [summits, camera, size, insets, markerLayout, routeShapes]);
+
+    return (
+        <View aria-hidden style={[styles.fill, styles.passThrough]}>
+            {labelledSummits.map((summit) => (
+                <Anchor
+                    key={getSpotKey(summit)}
+                    coordinate={summit}
+                    liveCamera={liveCamera}
+                    size={size}
+                >
+                    <LabelledSymbol label={summit.name}>
+                        <View style={styles.summitSymbol} />
+                    </LabelledSymbol>
+                </Anchor>
+            ))}
+        </View>
+    );
+}

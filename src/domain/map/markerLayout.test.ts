@@ -1,0 +1,57 @@
+import { getCoordinateAt } from './camera';
+import { layOutMarkers } from './markerLayout';
+
+const SIZE = { width: 400, height: 400 };
+const CAMERA = { x: 0.5, y: 0.5, zoom: 12 };
+
+function buildMarker(id, x, y, appearance) {
+    const coordinate = getCoordinateAt({ x, y }, CAMERA, SIZE);
+    return { id, coordinate, appearance, accessibilityLabel: id };
+}
+
+function buildPlaceMarker(label, x, y, fields = {}) {
+    return buildMarker(label, x, y, {
+        type: 'place',
+        kind: 'summit',
+        isSaved: true,
+        label,
+        ...fields,
+    });
+}
+
+const layOut = (...markers) => layOutMarkers(markers, CAMERA, SIZE).markers;
+const getLabels = (markers) => markers.map(({ appearance }) => appearance.label);
+
+test('places that are far apart keep their labels', () => {
+    const markers = layOut(buildPlaceMarker('West', 50, 100), buildPlaceMarker('East', 300, 100));
+
+    expect(getLabels(markers)).toEqual(['West', 'East']);
+});
+
+test('of two colliding labels the selected place keeps its own', () => {
+    const markers = layOut(
+        buildPlaceMarker('Western summit', 100, 100),
+        buildPlaceMarker('Eastern summit', 160, 100, { isSelected: true }),
+    );
+
+    expect(getLabels(markers)).toEqual([undefined, 'Eastern summit']);
+});
+
+test('a label gives way to a marker below it', () => {
+    const markers = layOut(
+        buildPlaceMarker('Peak', 100, 100),
+        buildMarker('end', 100, 125, { type: 'end' }),
+    );
+
+    expect(markers[0].appearance.label).toBeUndefined();
+});
+
+test('a distance marker is hidden under a place, and the start never is', () => {
+    const markers = layOut(
+        buildMarker('5 km', 100, 100, { type: 'distance', label: '5' }),
+        buildMarker('start', 100, 100, { type: 'start' }),
+        buildPlaceMarker('Peak', 105, 100),
+    );
+
+    expect(markers.map(({ id }) => id)).toEqual(['start', 'Peak']);
+});

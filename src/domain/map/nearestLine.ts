@@ -1,0 +1,47 @@
+import clamp from 'lodash/clamp';
+
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, unwrapLongitude, type Coordinate } from '../geo';
+import type { MapLine, Point } from './types';
+
+function getEdgeDistanceToOrigin(start: Point, end: Point): number {
+    const edgeX = end.x - start.x;
+    const edgeY = end.y - start.y;
+    const squaredLength = edgeX * edgeX + edgeY * edgeY;
+    const fraction =
+        squaredLength === 0 ? 0 : clamp(-(start.x * edgeX + start.y * edgeY) / squaredLength, 0, 1);
+    return Math.hypot(start.x + fraction * edgeX, start.y + fraction * edgeY);
+}
+
+function getSegmentDistanceM(segment: Coordinate[], origin: Coordinate): number {
+    const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+    const originLon = unwrapLongitude(origin.lon, segment[0].lon);
+    const points = segment.map(({ lat, lon }) => ({
+        x: (unwrapLongitude(lon, segment[0].lon) - originLon) * lonScale * METERS_PER_DEGREE,
+        y: (lat - origin.lat) * METERS_PER_DEGREE,
+    }));
+    return points.reduce(
+        (distanceM, point, index) =>
+            Math.min(distanceM, getEdgeDistanceToOrigin(point, points[index + 1] ?? point)),
+        Infinity,
+    );
+}
+
+/** Returns the line that passes nearest to `coordinate`, or null if none is within `toleranceM`. */
+export function findNearestLine<Line extends MapLine>(
+    lines: readonly Line[],
+    coordinate: Coordinate,
+    toleranceM: number,
+): Line | null {
+    let nearestLine: Line | null = null;
+    let nearestDistanceM = toleranceM;
+    for (const line of lines) {
+        for (const segment of line.segments) {
+            const distanceM = getSegmentDistanceM(segment, coordinate);
+            if (distanceM < nearestDistanceM) {
+                nearestLine = line;
+                nearestDistanceM = distanceM;
+            }
+        }
+    }
+    return nearestLine;
+}

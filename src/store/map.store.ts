@@ -1,0 +1,48 @@
+import type { Bounds } from '../domain/geo';
+import type { OverviewRoutes } from '../domain/map/overviewRoutes';
+import type { NearbyArea } from '../domain/map/spots';
+import type { MapViewport } from '../domain/map/types';
+import type { Place, Spot } from '../domain/place';
+import type { NearbyOptions } from '../ports/placeIndex';
+import {
+    findLatestHikeBounds,
+    findNearbySpots,
+    getOverviewRoutes,
+    searchSpots,
+    type SpotSearch,
+} from '../services/map.service';
+import { saveSpot } from '../services/spot.service';
+import { createQueryFunction, journalApi } from './api';
+
+// A viewport is never asked for twice, so its results are dropped as soon as the map moves on.
+export const {
+    useFindLatestHikeBoundsQuery,
+    useGetOverviewRoutesQuery,
+    useFindNearbySpotsQuery,
+    useSearchSpotsQuery,
+    useSaveSpotMutation,
+} = journalApi.injectEndpoints({
+    endpoints: (build) => ({
+        findLatestHikeBounds: build.query<Bounds | null, void>({
+            queryFn: createQueryFunction(findLatestHikeBounds),
+            providesTags: ['Hike', 'Route'],
+        }),
+        getOverviewRoutes: build.query<OverviewRoutes, MapViewport>({
+            queryFn: createQueryFunction(getOverviewRoutes),
+            providesTags: ['Hike', 'Route'],
+            keepUnusedDataFor: 0,
+        }),
+        findNearbySpots: build.query<Spot[], NearbyArea & NearbyOptions>({
+            queryFn: createQueryFunction(findNearbySpots),
+            keepUnusedDataFor: 0,
+        }),
+        searchSpots: build.query<Spot[], SpotSearch>({
+            queryFn: createQueryFunction(searchSpots),
+            keepUnusedDataFor: 0,
+        }),
+        saveSpot: build.mutation<Place, Spot>({
+            queryFn: createQueryFunction(saveSpot),
+            invalidatesTags: ['Place'],
+        }),
+    }),
+});
