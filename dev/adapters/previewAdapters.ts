@@ -1,3 +1,4 @@
+import { OfflineMap } from '../../src/components/Map/Offline/OfflineMap';
 import { computeSha256 } from '../../src/native/sha256';
 import { VideoPlayer } from '../../src/native/VideoPlayer';
 import type { Adapters } from '../../src/ports/adapters';
@@ -9,6 +10,9 @@ import { chooseFiles, downloadFile } from './browserFiles';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewDialogs } from './previewDialogs';
 import { createPreviewMediaPicker, createPreviewThumbnailRenderer } from './previewMedia';
+
+/** Garmisch-Partenkirchen, near several of the demo hikes. */
+const PREVIEW_LOCATION = { lat: 47.4917, lon: 11.0955 };
 
 function doNothing(): void {}
 
@@ -79,6 +83,9 @@ export function createPreviewAdapters(device: Device): Adapters {
         mediaPicker: createPreviewMediaPicker(device),
         hideSplashScreen: doNothing,
         interceptBackButton: () => doNothing,
+        locationProvider: {
+            requestLocation: async () => ({ status: 'found', coordinate: PREVIEW_LOCATION }),
+        },
         async openSystemSettings() {
             await previewDialogs.requestConfirmation({
                 title: 'System settings',
@@ -87,6 +94,7 @@ export function createPreviewAdapters(device: Device): Adapters {
             });
         },
         DateTimePicker: PreviewDateTimePicker,
+        OnlineMap: OfflineMap,
         VideoPlayer,
     };
 }

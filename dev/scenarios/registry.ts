@@ -1,12 +1,14 @@
 import { HEALTH_SCENARIOS } from './health';
 import { INSIGHTS_SCENARIOS } from './insights';
 import { JOURNAL_SCENARIOS } from './journal';
+import { MAP_SCENARIOS } from './map';
 import { MEDIA_SCENARIOS } from './media';
 import type { Scenario } from './scenario';
 
 export const SCENARIOS: Record<string, Scenario | undefined> = {
     ...INSIGHTS_SCENARIOS,
     ...JOURNAL_SCENARIOS,
+    ...MAP_SCENARIOS,
     ...MEDIA_SCENARIOS,
     ...HEALTH_SCENARIOS,
 };

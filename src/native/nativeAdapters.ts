@@ -14,6 +14,8 @@ import { createFileStore } from './fileStore';
 import { getFirstWeekday } from './firstWeekday';
 import { haptics } from './haptics';
 import { healthSource } from './health/healthSource';
+import { locationProvider } from './locationProvider';
+import { findOnlineMap } from './map/onlineMap';
 import { createMediaPicker } from './mediaPicker';
 import { createNativePlaceIndex } from './placeIndex';
 import { createNativePrivacyAdapters } from './privacy';
@@ -51,8 +53,10 @@ export function createNativeAdapters(): Adapters {
         mediaPicker: createMediaPicker(fileStore),
         hideSplashScreen: hide,
         interceptBackButton,
+        locationProvider,
         openSystemSettings: () => Linking.openSettings(),
         DateTimePicker,
+        OnlineMap: findOnlineMap(),
         VideoPlayer,
     };
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { HikeListScreen } from '../components/HikeList/HikeListScreen';
+import { MapScreen } from '../components/Map/Tab/MapScreen';
 import { PlaceListScreen } from '../components/Places/PlaceListScreen';
 import { SettingsScreen } from '../components/Settings/SettingsScreen';
 import { StatsScreen } from '../components/Stats/StatsScreen';
@@ -17,6 +18,7 @@ export function Tabs(): ReactElement {
             screenOptions={{ headerShown: false }}
         >
             <Tab.Screen name="Hikes" component={HikeListScreen} />
+            <Tab.Screen name="Map" component={MapScreen} />
             <Tab.Screen name="Places" component={PlaceListScreen} />
             <Tab.Screen name="Stats" component={StatsScreen} />
             <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -11,6 +11,8 @@ import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
 import type { HealthSource } from './healthSource';
 import type { KeyValueStore } from './keyValueStore';
+import type { LocationProvider } from './locationProvider';
+import type { MapViewProps } from './mapView';
 import type { MediaPicker } from './mediaPicker';
 import type { PlaceIndex } from './placeIndex';
 import type { DocumentInbox, SystemBackup } from './privacy';
@@ -46,7 +48,10 @@ export interface Adapters extends ServiceAdapters {
     hideSplashScreen: () => void;
     /** Sends Android's back button to `onPress` until the returned function is called. */
     interceptBackButton: (onPress: () => void) => () => void;
+    locationProvider: LocationProvider;
     openSystemSettings: () => Promise<void>;
     DateTimePicker: ComponentType<DateTimePickerProps>;
+    /** The platform's map, or null when this build has none. Only `JournalMap` mounts it. */
+    OnlineMap: ComponentType<MapViewProps> | null;
     VideoPlayer: ComponentType<VideoPlayerProps>;
 }

@@ -3,6 +3,7 @@ import { Pressable } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../src/App';
+import { OfflineMap } from '../../src/components/Map/Offline/OfflineMap';
 import type { Adapters } from '../../src/ports/adapters';
 import { createTestContext, type TestContext } from './testContext';
 
@@ -32,8 +33,10 @@ function createTestAdapters(context: TestContext): Adapters {
         mediaPicker: { pickMedia: jest.fn(async () => ({ files: [], unsupportedNames: [] })) },
         hideSplashScreen: jest.fn(),
         interceptBackButton: jest.fn(() => () => undefined),
+        locationProvider: { requestLocation: jest.fn(async () => ({ status: 'denied' })) },
         openSystemSettings: jest.fn(async () => undefined),
         DateTimePicker: FakeDateTimePicker,
+        OnlineMap: OfflineMap,
         VideoPlayer: FakeVideoPlayer,
     };
 }

@@ -12,6 +12,7 @@ import { IconButton } from '../Common/IconButton';
 import { RecordPlaceholderScreen } from '../Common/RecordPlaceholderScreen';
 import { Screen, ScrollContent } from '../Common/Screen';
 import { useToast } from '../Common/Toast';
+import { PlaceMap } from '../Map/PlaceMap';
 import { PlaceSummaryCard } from './PlaceSummaryCard';
 import { PlaceVisits } from './PlaceVisits';
 
@@ -71,6 +72,7 @@ export function PlaceDetailScreen({
         >
             <ScrollContent>
                 <PlaceSummaryCard place={place} visits={visits} />
+                <PlaceMap place={place} />
                 {place.notes ? (
                     <>
                         <SectionHeading title="Notes" />

@@ -6,6 +6,7 @@ import { TabHeader } from '../Common/Header';
 import { GroupHeading } from '../Common/Heading';
 import { ListRow } from '../Common/ListRow';
 import { Screen, ScrollContent } from '../Common/Screen';
+import { OnlineMapRow } from '../Map/OnlineMapRow';
 import { UnitsRow } from './UnitsRow';
 
 export function SettingsScreen(): ReactElement {
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
                 <GroupHeading title="Display" />
                 <RowGroup>
                     <UnitsRow />
+                    <OnlineMapRow />
                 </RowGroup>
                 <GroupHeading title="Your data" />
                 <RowGroup>
