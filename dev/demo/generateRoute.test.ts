@@ -7,7 +7,7 @@ import { TRAILS } from './trails';
 
 const options = {
     seed: 'test',
-    waypoints: TRAILS.wank,
+    waypoints: TRAILS.kranzberg,
     startTimeMs: Date.UTC(2025, 5, 1),
     hasHeartRate: false,
 };
@@ -19,7 +19,7 @@ test('equal options give equal routes', () => {
 test('a route passes within 15 m of each waypoint', () => {
     const points = generateRoute(options);
 
-    for (const waypoint of TRAILS.wank) {
+    for (const waypoint of TRAILS.kranzberg) {
         expect(Math.min(...points.map((point) => getDistanceM(point, waypoint)))).toBeLessThan(15);
     }
 });

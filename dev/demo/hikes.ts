@@ -39,13 +39,13 @@ export type DemoHike = RecordedDemoHike | ManualDemoHike;
 
 export const DEMO_HIKES: DemoHike[] = [
     {
-        title: 'Wank in fresh snow',
+        title: 'Kranzberg in fresh snow',
         start: '01-04 08:40',
         yearsAgo: 0,
         source: 'health',
-        trail: TRAILS.wank,
+        trail: TRAILS.kranzberg,
         photos: ['winter', 'winter', 'dusk', 'winter', 'alpine', 'winter', 'alpenglow'],
-        notes: 'Minus eight at the car park and not a cloud. First tracks from the middle station up. The whole Wetterstein stood above the valley fog, and the tea was still hot at the top.',
+        notes: 'Minus eight at the car park and not a cloud. First tracks all the way up. The whole Karwendel stood above the valley fog, and the tea was still hot at the top. Home past two frozen lakes.',
     },
     {
         title: 'Madeira above the clouds',
@@ -196,11 +196,11 @@ export const DEMO_HIKES: DemoHike[] = [
         notes: 'Dry rock and hardly any wind, so we kept to the crest. Down by Swirral Edge.',
     },
     {
-        title: 'Wank for the sunset',
+        title: 'Kranzberg for the sunset',
         start: '04-12 15:30',
         yearsAgo: 1,
         source: 'health',
-        trail: TRAILS.wank,
+        trail: TRAILS.kranzberg,
         photos: ['dusk'],
         notes: 'Down by head torch.',
     },

@@ -24,7 +24,7 @@ function buildOutAndBack(...inputs: WaypointInput[]): Waypoint[] {
 /** Approximate lines of real trails. They are for display, and unfit for navigation. */
 // prettier-ignore
 export const TRAILS = {
-    wank: buildLoop([47.5045, 11.1070, 740], [47.5010, 11.1230, 1040], [47.5035, 11.1370, 1480], addBreak(PLACES.wank, 35), [47.5140, 11.1550, 1500], [47.5255, 11.1560, 1265], [47.5215, 11.1330, 1180], [47.5130, 11.1160, 940]),
+    kranzberg: buildLoop([47.4435, 11.2590, 920], [47.4520, 11.2530, 1040], [47.4590, 11.2370, 1140], addBreak(PLACES.kranzberg, 35), [47.4470, 11.2130, 1210], addBreak(PLACES.ferchensee, 15), [47.4350, 11.2230, 1075], PLACES.lautersee, [47.4385, 11.2490, 985]),
     kramerspitz: buildLoop([47.4950, 11.0780, 720], [47.5030, 11.0690, 1040], [47.5105, 11.0640, 1430], addBreak(PLACES.kramerspitz, 40), [47.5095, 11.0270, 1820], addBreak(PLACES.stepbergalm, 45), [47.4965, 11.0170, 1290], [47.4890, 11.0430, 940], [47.4905, 11.0620, 790]),
     eibsee: buildLoop([47.4570, 10.9905, 985], [47.4625, 10.9865, 980], [47.4640, 10.9760, 1005], addBreak({ lat: 47.4605, lon: 10.9640, altM: 1020 }, 20), [47.4540, 10.9565, 990], [47.4515, 10.9690, 1000], [47.4535, 10.9820, 982]),
     zugspitze: buildTraverse([47.4815, 11.1175, 730], PLACES.partnachklamm, [47.4440, 11.1120, 950], [47.4180, 11.0940, 1052], [47.4095, 11.0620, 1170], addBreak(PLACES.reintalangerhuette, 35), addBreak(PLACES.knorrhuette, 30), [47.4140, 10.9800, 2580], addBreak(PLACES.zugspitze, 20)),

@@ -49,7 +49,7 @@ export function buildDemoWorkouts(): StoredWorkout[] {
         buildWatchWorkout(TRAILS.kramerspitz, getRecentTime(1, 7, 42)),
         buildWatchWorkout(TRAILS.jenner, getRecentTime(8, 8, 15)),
         buildWatchWorkout(TRAILS.herzogstand, getRecentTime(13, 9, 4)),
-        buildWatchWorkout(TRAILS.wank, getRecentTime(22, 12, 20)),
+        buildWatchWorkout(TRAILS.kranzberg, getRecentTime(22, 12, 20)),
         buildWatchWorkout(TRAILS.alpspitze, getRecentTime(57, 6, 31)),
         buildWatchWorkout(TRAILS.picoRuivo, getDemoHikeStart('Madeira above the clouds')),
         buildWatchWorkout(TRAILS.eibsee, getDemoHikeStart('First walk around the Eibsee')),

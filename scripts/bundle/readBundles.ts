@@ -40,3 +40,7 @@ export function listPackageDirectories({ modulePaths }: PhoneBundle): string[] {
     );
     return [...new Set(directories)];
 }
+
+export function getPackageName(packageDirectory: string): string {
+    return packageDirectory.replace(/^.*node_modules\//, '');
+}
