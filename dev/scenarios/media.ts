@@ -4,6 +4,7 @@ const MEDIA_LIST_PATTERN = /^SELECT \* FROM media WHERE hikeId/;
 
 export const MEDIA_SCENARIOS: Record<string, Scenario> = {
     'media-missing': { seed: 'missingMedia' },
+    'media-many': { seed: 'manyPhotos' },
     'media-loading': {
         seed: 'demo',
         overrideAdapters: interceptStatements(MEDIA_LIST_PATTERN, waitForever),

@@ -10,6 +10,7 @@ import {
 import { listPlaceSummaries, updatePlace } from '../../src/storage/place.repository';
 import { seedDemoJournal } from '../demo/seedDemoJournal';
 import { seedLargeJournal } from '../demo/seedLargeJournal';
+import { seedManyPhotos } from '../demo/seedManyPhotos';
 
 const LONG_TITLE_SUFFIX =
     ' by the long north-east ridge, over three false summits, in fog and sleet, and back down through the old larch forest';
@@ -47,6 +48,7 @@ export const SEEDS = {
     demo: seedDemoJournal,
     large: (context) => seedLargeJournal(context, 2000),
     longTitles: seedLongTitles,
+    manyPhotos: seedManyPhotos,
     missingMedia: seedMissingMedia,
     newer: ({ journal }) =>
         journal.write((sql) => sql.execute(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`)),
