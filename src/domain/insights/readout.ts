@@ -16,35 +16,62 @@ import type { RouteSample } from './sample';
 export interface ReadoutItem {
     label: string;
     text: string;
+    /** Reserves the column's width, so that the columns do not move during a drag. */
+    widestText: string;
 }
 
 const DAY_SEC = 24 * 3600;
+/** From 100 on, a distance loses its decimal and gets narrower. */
+const WIDEST_DISTANCE_M = 99_000;
 
-/** The items depend on the route and not on `sample`, so the columns stay put during a drag. */
+function buildItem(label: string, text: string, longestText: string): ReadoutItem {
+    // 0 is the font's widest digit.
+    return { label, text, widestText: longestText.replace(/\d/g, '0') };
+}
+
+/** Returns an item for each figure that the route has, whether or not `sample` has it. */
 export function buildReadout(
-    { track, hike }: RouteInsights,
+    { track, hike, altitudeRange }: RouteInsights,
     sample: RouteSample,
     units: UnitSystem,
 ): ReadoutItem[] {
-    const items = [{ label: 'Distance', text: formatDistance(sample.distanceM, units) }];
-    if (track.altitudesM) {
+    const items = [
+        buildItem(
+            'Distance',
+            formatDistance(sample.distanceM, units),
+            formatDistance(Math.min(track.lengthM, WIDEST_DISTANCE_M), units),
+        ),
+    ];
+    if (altitudeRange) {
         items.push(
-            { label: 'Altitude', text: formatAltitude(sample.altM, units) },
-            { label: 'Grade', text: formatGrade(sample.grade) },
+            buildItem(
+                'Altitude',
+                formatAltitude(sample.altM, units),
+                formatAltitude(altitudeRange.highest.altM, units),
+            ),
+            buildItem('Grade', formatGrade(sample.grade), '+00 %'),
         );
     }
     if (track.timesMs) {
         const { timeMs } = sample;
-        items.push({
-            label: timeMs !== null && hike.durationSec > DAY_SEC ? format(timeMs, 'd MMM') : 'Time',
-            text: timeMs === null ? UNKNOWN_QUANTITY.value : formatTime(timeMs),
-        });
+        const label =
+            timeMs !== null && hike.durationSec > DAY_SEC ? format(timeMs, 'd MMM') : 'Time';
+        items.push(
+            buildItem(
+                label,
+                timeMs === null ? UNKNOWN_QUANTITY.value : formatTime(timeMs),
+                '00:00',
+            ),
+        );
     }
     if (track.heartRatesBpm) {
-        items.push({
-            label: 'Heart rate',
-            text: formatQuantity(getIntegerQuantity(sample.heartRateBpm, 'bpm')),
-        });
+        items.push(
+            buildItem(
+                'Heart rate',
+                formatQuantity(getIntegerQuantity(sample.heartRateBpm, 'bpm')),
+                '100 bpm',
+            ),
+        );
     }
     return items;
 }

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 
 import {
     formatCount,
+    formatDuration,
     formatInteger,
     formatQuantity,
     getAltitudeQuantity,
@@ -21,8 +22,8 @@ export const METRIC_LABELS: Record<Metric, string> = {
     hikeCount: 'Hikes',
 };
 
-/** From this total on, the minutes are left out. */
-const WHOLE_HOURS_THRESHOLD_SEC = 100 * 3600;
+/** From this total on, a numeral leaves the minutes out. */
+const WHOLE_HOURS_THRESHOLD_SEC = 10 * 3600;
 
 export function getMetricQuantity(metric: Metric, value: number, units: UnitSystem): Quantity {
     switch (metric) {
@@ -39,11 +40,16 @@ export function getMetricQuantity(metric: Metric, value: number, units: UnitSyst
     }
 }
 
-/** "12.4 km" or "3 hikes" */
+/** "12.4 km", "40 h 37" or "3 hikes" */
 export function formatMetric(metric: Metric, value: number, units: UnitSystem): string {
-    return metric === 'hikeCount'
-        ? formatCount(value, 'hike')
-        : formatQuantity(getMetricQuantity(metric, value, units));
+    switch (metric) {
+        case 'hikeCount':
+            return formatCount(value, 'hike');
+        case 'durationSec':
+            return formatDuration(value);
+        default:
+            return formatQuantity(getMetricQuantity(metric, value, units));
+    }
 }
 
 /** Returns "+18 % on 2024", or null when the earlier total is 0 and no percentage exists. */
