@@ -13,6 +13,8 @@ import { useMediaCleanup } from '../components/Media/useMediaCleanup';
 import { MediaViewerScreen } from '../components/Media/Viewer/MediaViewerScreen';
 import { PlaceDetailScreen } from '../components/Places/PlaceDetailScreen';
 import { PlaceEditorScreen } from '../components/Places/PlaceEditorScreen';
+import { MaxHeartRateScreen } from '../components/Route/MaxHeartRateScreen';
+import { RouteMapScreen } from '../components/Route/RouteMapScreen';
 import { useColors } from '../providers/ThemeProvider';
 import { buildNavigationTheme } from '../theme/libraryThemes';
 import { Tabs } from './Tabs';
@@ -32,6 +34,8 @@ export function RootNavigator(): ReactElement {
                     <Stack.Screen name="Tabs" component={Tabs} />
                     <Stack.Screen name="HikeDetail" component={HikeDetailScreen} />
                     <Stack.Screen name="HikeEditor" component={HikeEditorScreen} />
+                    <Stack.Screen name="RouteMap" component={RouteMapScreen} />
+                    <Stack.Screen name="MaxHeartRate" component={MaxHeartRateScreen} />
                     <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
                     <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
                     <Stack.Screen name="MediaGrid" component={MediaGridScreen} />

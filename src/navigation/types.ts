@@ -15,6 +15,8 @@ export type RootStackParamList = {
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
     HikeDetail: { hikeId: string };
     HikeEditor: { hikeId?: string; focus?: 'notes' | 'places' };
+    RouteMap: { hikeId: string };
+    MaxHeartRate: undefined;
     PlaceDetail: { placeId: string };
     /** `coordinate` is a point picked on the map, which the form shows read-only. */
     PlaceEditor: { placeId?: string; coordinate?: Coordinate };

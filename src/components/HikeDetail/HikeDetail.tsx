@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { HikeOverview } from '../../domain/hike';
-import { Card } from '../Common/Card';
-import { MessageCard } from '../Common/MessageCard';
-import { RouteThumbnail } from '../HikeList/RouteThumbnail';
 import { CoverButton } from '../Media/CoverButton';
 import { MediaSection } from '../Media/MediaSection';
+import { RouteSection } from '../Route/RouteSection';
 import { CoverPage } from './CoverPage';
 import { HikeActions } from './HikeActions';
 import { HikeNotes } from './HikeNotes';
@@ -14,7 +11,7 @@ import { HikePlaces } from './HikePlaces';
 import { HikeSummaryCard } from './HikeSummaryCard';
 
 export function HikeDetail({ overview }: { overview: HikeOverview }): ReactElement {
-    const { hike, outline, places } = overview;
+    const { hike, places } = overview;
     return (
         <CoverPage
             title={hike.title}
@@ -24,20 +21,9 @@ export function HikeDetail({ overview }: { overview: HikeOverview }): ReactEleme
             <HikeSummaryCard hike={hike} />
             <MediaSection hikeId={hike.id} />
             <HikeNotes hike={hike} />
-            {outline ? (
-                <Card>
-                    <View>
-                        <RouteThumbnail outline={outline} width={256} height={180} />
-                    </View>
-                </Card>
-            ) : (
-                <MessageCard
-                    icon="map-marker-path"
-                    title="No route recorded"
-                    message="This hike has no track."
-                />
-            )}
-            <HikePlaces hikeId={hike.id} places={places} />
+            <RouteSection hikeId={hike.id}>
+                <HikePlaces hikeId={hike.id} places={places} />
+            </RouteSection>
         </CoverPage>
     );
 }

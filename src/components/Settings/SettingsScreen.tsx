@@ -7,6 +7,7 @@ import { GroupHeading } from '../Common/Heading';
 import { ListRow } from '../Common/ListRow';
 import { Screen, ScrollContent } from '../Common/Screen';
 import { OnlineMapRow } from '../Map/OnlineMapRow';
+import { MaxHeartRateRow } from '../Route/MaxHeartRateRow';
 import { UnitsRow } from './UnitsRow';
 
 export function SettingsScreen(): ReactElement {
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
                 <RowGroup>
                     <UnitsRow />
                     <OnlineMapRow />
+                    <MaxHeartRateRow />
                 </RowGroup>
                 <GroupHeading title="Your data" />
                 <RowGroup>
