@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, statSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import uniq from 'lodash/uniq';
 
@@ -68,6 +68,7 @@ export async function buildGazetteer(
     try {
         await fillGazetteer(database, inputPaths, reportProgress);
         await database.close();
+        chmodSync(stagingPath, 0o644);
         renameSync(stagingPath, outputPath);
         reportProgress?.(`Wrote ${outputPath} (${formatByteCount(statSync(outputPath).size)})`);
     } finally {

@@ -13,11 +13,13 @@ export interface ComparedRecord extends PlaceRecord {
 
 /** How far apart two datasets may put one named place. */
 export const MAX_DUPLICATE_DISTANCE_M = 2000;
-/** Within one dataset, two precise records of one name are two places beyond this distance. */
-const SAME_DATASET_DISTANCE_M = 200;
+/** Two different places of one name are at least this far apart. */
+const NAMESAKE_DISTANCE_M = 200;
 const SIMILAR_NAME_DISTANCE_M = 500;
-const SAME_POSITION_DISTANCE_M = 60;
-const MAX_ALTITUDE_DIFFERENCE_M = 150;
+const NEAR_POSITION_M = 300;
+const SAME_POSITION_M = 100;
+const MAX_ALTITUDE_ERROR_M = 150;
+const SAME_ALTITUDE_M = 3;
 const MAX_EDIT_RATIO = 0.2;
 
 /** Two records of these kinds at one position are one place, whatever their names. */
@@ -40,6 +42,10 @@ export function getNameKey(name: string): string {
     return (specificWords.length > 0 ? specificWords : words).sort().join('');
 }
 
+export function isLatinName(name: string): boolean {
+    return /[a-z]/i.test(name);
+}
+
 /** Many GeoNames positions are rounded to whole arc minutes, and so are up to 1.3 km off. */
 export function isPositionRounded({ lat, lon }: Coordinate): boolean {
     return [lat, lon].every((degrees) => Math.abs(degrees * 60 - Math.round(degrees * 60)) < 5e-4);
@@ -55,36 +61,64 @@ function hasSimilarName(left: ComparedRecord, right: ComparedRecord): boolean {
     );
 }
 
-/**
- * Returns null when the records are different places. Otherwise a lower cost is a surer match:
- * an equal name beats a similar name or position, and then the nearer record wins.
- */
-export function getDuplicateCost(place: ComparedRecord, record: ComparedRecord): number | null {
-    const distanceM = getDistanceM(place, record);
-    if (distanceM > MAX_DUPLICATE_DISTANCE_M) {
-        return null;
-    }
-    const hasEqualName = place.nameKeys.some((key) => record.nameKeys.includes(key));
+function getAltitudeDifferenceM(left: PlaceRecord, right: PlaceRecord): number {
+    return left.altM === null || right.altM === null ? NaN : Math.abs(left.altM - right.altM);
+}
+
+function isPairPrecise(left: PlaceRecord, right: PlaceRecord): boolean {
+    return !isPositionRounded(left) && !isPositionRounded(right);
+}
+
+function isDuplicateWithEqualName(
+    place: ComparedRecord,
+    record: ComparedRecord,
+    distanceM: number,
+): boolean {
     if (place.kind !== record.kind) {
         // A viewpoint or massif that is mapped on a summit and named after it is that summit.
         const kinds = [place.kind, record.kind];
-        const isSummitAlias =
-            kinds.includes('summit') && (kinds.includes('viewpoint') || kinds.includes('other'));
-        const isDuplicate = isSummitAlias && hasEqualName && distanceM <= SAME_DATASET_DISTANCE_M;
-        return isDuplicate ? MAX_DUPLICATE_DISTANCE_M + distanceM : null;
+        const hasAliasKind = kinds.includes('viewpoint') || kinds.includes('other');
+        return kinds.includes('summit') && hasAliasKind && distanceM <= NAMESAKE_DISTANCE_M;
     }
-    const isSameDataset = place.precedence === record.precedence;
-    const isPrecise = !isPositionRounded(place) && !isPositionRounded(record);
-    if (hasEqualName) {
-        const altitudeDifferenceM = Math.abs((place.altM ?? NaN) - (record.altM ?? NaN));
-        const isDistinct =
-            (isSameDataset && isPrecise) || altitudeDifferenceM > MAX_ALTITUDE_DIFFERENCE_M;
-        return isDistinct && distanceM > SAME_DATASET_DISTANCE_M ? null : distanceM;
+    const mayBeNamesake =
+        (place.precedence === record.precedence && isPairPrecise(place, record)) ||
+        getAltitudeDifferenceM(place, record) > MAX_ALTITUDE_ERROR_M;
+    return !mayBeNamesake || distanceM <= NAMESAKE_DISTANCE_M;
+}
+
+function isDuplicateWithOtherName(
+    place: ComparedRecord,
+    record: ComparedRecord,
+    distanceM: number,
+): boolean {
+    if (place.kind !== record.kind || distanceM > SIMILAR_NAME_DISTANCE_M) {
+        return false;
     }
-    const isSamePosition = isPrecise && distanceM <= SAME_POSITION_DISTANCE_M;
-    const isDuplicate = isSameDataset
-        ? isSamePosition && POINT_KINDS.includes(place.kind) && hasSimilarName(place, record)
-        : (isSamePosition && POINT_KINDS.includes(place.kind)) ||
-          (distanceM <= SIMILAR_NAME_DISTANCE_M && hasSimilarName(place, record));
-    return isDuplicate ? MAX_DUPLICATE_DISTANCE_M + distanceM : null;
+    const isPrecisePoint = POINT_KINDS.includes(place.kind) && isPairPrecise(place, record);
+    if (place.precedence === record.precedence) {
+        return isPrecisePoint && distanceM <= SAME_POSITION_M / 2 && hasSimilarName(place, record);
+    }
+    // Names in two scripts cannot be compared, so their difference is no evidence.
+    const isProbablySame =
+        place.names.some(isLatinName) !== record.names.some(isLatinName) ||
+        getAltitudeDifferenceM(place, record) <= SAME_ALTITUDE_M;
+    const maxDistanceM = isProbablySame ? NEAR_POSITION_M : SAME_POSITION_M;
+    return (isPrecisePoint && distanceM <= maxDistanceM) || hasSimilarName(place, record);
+}
+
+/**
+ * Returns Infinity when the records are different places. Otherwise a lower cost is a surer match:
+ * an equal name beats a similar name or position, and then the nearer record wins.
+ */
+export function getDuplicateCost(place: ComparedRecord, record: ComparedRecord): number {
+    const distanceM = getDistanceM(place, record);
+    if (distanceM > MAX_DUPLICATE_DISTANCE_M) {
+        return Infinity;
+    }
+    if (place.nameKeys.some((key) => record.nameKeys.includes(key))) {
+        return isDuplicateWithEqualName(place, record, distanceM) ? distanceM : Infinity;
+    }
+    return isDuplicateWithOtherName(place, record, distanceM)
+        ? MAX_DUPLICATE_DISTANCE_M + distanceM
+        : Infinity;
 }

@@ -7,6 +7,7 @@ import { getNameWords } from '../../src/domain/placeName';
 import {
     getDuplicateCost,
     getNameKey,
+    isLatinName,
     isPositionRounded,
     MAX_DUPLICATE_DISTANCE_M,
     type ComparedRecord,
@@ -41,8 +42,8 @@ function selectNames(names: string[]): string[] {
     if (names.length === 1) {
         return names;
     }
-    const distinctNames = uniqBy(names, (name) => getNameWords(name).join(' '));
-    const [latinNames, otherNames] = partition(distinctNames, (name) => /[a-z]/i.test(name));
+    const distinctNames = uniqBy(names, (name) => getNameWords(name).sort().join());
+    const [latinNames, otherNames] = partition(distinctNames, isLatinName);
     const latinNameCount = MAX_NAME_COUNT - Math.min(otherNames.length, 3);
     return [...latinNames.slice(0, latinNameCount), ...otherNames].slice(0, MAX_NAME_COUNT);
 }
@@ -68,7 +69,7 @@ export function createPlaceMerger(): PlaceMerger {
         for (let row = getCellIndex(bounds.minLat); row <= getCellIndex(bounds.maxLat); row++) {
             for (let column = getCellIndex(bounds.minLon); column <= lastColumn; column++) {
                 for (const place of placesByCell.get(getCellKey(row, column)) ?? []) {
-                    const cost = getDuplicateCost(place, record) ?? Infinity;
+                    const cost = getDuplicateCost(place, record);
                     if (cost < minCost) {
                         duplicate = place;
                         minCost = cost;

@@ -1,8 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
-import { promisify } from 'node:util';
-import yauzl, { type Entry, type ZipFile } from 'yauzl';
+import { openPromise } from 'yauzl';
 
 import type { PlaceKind } from '../../src/domain/place';
 import { parseRecord, type PlaceRecord } from './record';
@@ -27,23 +26,13 @@ const kindsByFeatureCode = new Map(
 
 /** A dump's archive holds one table and, for a single country, a readme.txt. */
 async function openArchivedTable(filePath: string): Promise<Readable> {
-    const openArchive = promisify<string, yauzl.Options, ZipFile>(yauzl.open);
-    const archive = await openArchive(filePath, { lazyEntries: true });
-    return new Promise((resolve, reject) => {
-        archive.on('entry', (entry: Entry) => {
-            if (entry.fileName.endsWith('.txt') && entry.fileName !== 'readme.txt') {
-                archive.openReadStream(entry, (error, stream) => {
-                    archive.close();
-                    return error ? reject(error) : resolve(stream);
-                });
-            } else {
-                archive.readEntry();
-            }
-        });
-        archive.on('end', () => reject(new Error('the archive contains no GeoNames table')));
-        archive.on('error', reject);
-        archive.readEntry();
-    });
+    const archive = await openPromise(filePath);
+    for await (const entry of archive.eachEntry()) {
+        if (entry.fileName.endsWith('.txt') && entry.fileName !== 'readme.txt') {
+            return archive.openReadStreamPromise(entry);
+        }
+    }
+    throw new Error('the archive contains no GeoNames table');
 }
 
 /** Streams a GeoNames dump, zipped or as its tab-separated `.txt` table. */

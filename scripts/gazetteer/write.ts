@@ -6,16 +6,18 @@ import { getSearchableWords } from '../../src/domain/placeName';
 import type { SqlExecutor } from '../../src/ports/database';
 import type { GazetteerInfo } from '../../src/ports/placeIndex';
 import {
+    encodeKindAndAltitude,
     GAZETTEER_SCHEMA,
     getStripe,
     NAME_SEPARATOR,
-    STORED_KINDS,
     UNITS_PER_DEGREE,
 } from '../../src/storage/gazetteer/format';
+import { getWordToken } from '../../src/storage/gazetteer/wordIndex';
 import { selectLandmarks } from './landmarks';
 import type { PlaceRecord } from './record';
 
 const BLOCK_ROW_COUNT = 64;
+const FREQUENT_WORD_COUNT = 150;
 const BATCH_ROW_COUNT = 2000;
 
 function convertToUnits(degrees: number): number {
@@ -34,19 +36,27 @@ async function insertRows(
     }
 }
 
+function selectFrequentWords(places: PlaceRecord[]): Set<string> {
+    const counts = new Map<string, number>();
+    for (const word of places.flatMap(({ names }) => getSearchableWords(names[0]))) {
+        counts.set(word, (counts.get(word) ?? 0) + 1);
+    }
+    const entries = sortBy([...counts], ([, count]) => -count).slice(0, FREQUENT_WORD_COUNT);
+    return new Set(entries.map(([word]) => word));
+}
+
 /** The rowid of a place is its index in `places` plus 1. */
-async function insertPlaces(sql: SqlExecutor, table: string, places: PlaceRecord[]): Promise<void> {
+async function insertPlaces(sql: SqlExecutor, table: string, places: PlaceRecord[], frequentWords: Set<string>): Promise<void> {
     const placeRows = places.map(({ lat, lon, kind, altM, names }) => [
         convertToUnits(lat),
         convertToUnits(lon),
-        STORED_KINDS.indexOf(kind),
-        altM,
+        encodeKindAndAltitude(kind, altM),
         names.join(NAME_SEPARATOR),
     ]);
     await insertRows(sql, table, placeRows);
     const wordRows = places.map(({ names }, index) => [
         index + 1,
-        names.flatMap(getSearchableWords).join(' '),
+        names.flatMap(getSearchableWords).map((word) => getWordToken(word, frequentWords)).join(' '),
     ]);
     await insertRows(sql, `${table}Words (rowid, words)`, wordRows);
     await sql.execute(`INSERT INTO ${table}Words (${table}Words) VALUES ('optimize')`);
@@ -77,10 +87,12 @@ export async function writeGazetteer(
     { isSeedOnly, attributions }: Omit<GazetteerInfo, 'placeCount'>,
 ): Promise<void> {
     const blocks = splitIntoBlocks(places);
-    await sql.execute(`PRAGMA journal_mode = OFF; BEGIN; ${GAZETTEER_SCHEMA}`);
-    await insertPlaces(sql, 'places', blocks.flat());
+    const frequentWords = selectFrequentWords(places);
+    await sql.execute(`PRAGMA page_size = 8192; PRAGMA journal_mode = OFF; BEGIN; ${GAZETTEER_SCHEMA}`);
+    await insertRows(sql, 'frequentWords', [...frequentWords].map((word) => [word]));
+    await insertPlaces(sql, 'places', blocks.flat(), frequentWords);
     await insertBlocks(sql, blocks);
-    await insertPlaces(sql, 'landmarks', selectLandmarks(places));
+    await insertPlaces(sql, 'landmarks', selectLandmarks(places), frequentWords);
     await insertRows(sql, 'info', [
         [places.length, Number(isSeedOnly), JSON.stringify(attributions)],
     ]);

@@ -12,9 +12,12 @@ export interface SearchCandidate {
     alternateNames: string[];
 }
 
-/** Scores are in points. One point equals 1,000 m of altitude. */
 const MATCH_SCORES = { wholeName: 2.5, wholeWords: 2, nameStart: 1.5, wordStarts: 0.5, none: 0 };
 const ALTERNATE_NAME_PENALTY = 0.25;
+/** Keeps the many namesakes of one name from filling the list. */
+const REPEATED_NAME_PENALTY = 1.5;
+const ALTITUDE_SCORE_AT_1000_M = 1.7;
+const FAME_SCORE_PER_DOUBLING = 0.7;
 const KIND_WORD_SCORE = 6;
 const PROXIMITY_SCORE_PER_DECADE = 2.5;
 const MAX_PROXIMITY_DISTANCE_M = 500_000;
@@ -35,12 +38,17 @@ export function findKindByWord(terms: string[]): PlaceKind | undefined {
 
 /** A famous place has names in many languages, which is the only sign of fame in the sources. */
 export function getProminence(altM: number | null, alternateNameCount: number): number {
-    return (altM ?? 0) / 1000 + 0.6 * Math.log2(1 + alternateNameCount);
+    const altitudeScore = ALTITUDE_SCORE_AT_1000_M * Math.sqrt(Math.max(0, altM ?? 0) / 1000);
+    return altitudeScore + FAME_SCORE_PER_DOUBLING * Math.log2(1 + alternateNameCount);
+}
+
+export function hasEveryPrefix(words: string[], terms: string[]): boolean {
+    return terms.every((term) => words.some((word) => word.startsWith(term)));
 }
 
 function getMatchScore(name: string, terms: string[]): number {
     const words = getSearchableWords(name);
-    if (!terms.every((term) => words.some((word) => word.startsWith(term)))) {
+    if (!hasEveryPrefix(words, terms)) {
         return MATCH_SCORES.none;
     }
     if (terms.every((term) => words.includes(term))) {
@@ -93,5 +101,6 @@ export function rankCandidates(
             : score + getProminence(spot.altM, alternateNames.length);
         return { spot: { ...spot, name }, score: relevanceScore + proximityScore };
     });
-    return sortBy(results, ({ score }) => -score).map(({ spot }) => spot);
+    const bestOfEachName = new Set(uniqBy(sortBy(results, ({ score }) => -score), 'spot.name'));
+    return sortBy(results, (result) => (bestOfEachName.has(result) ? 0 : REPEATED_NAME_PENALTY) - result.score).map(({ spot }) => spot);
 }

@@ -1,3 +1,4 @@
+import { MIN_ALTITUDE_M } from '../../domain/limits';
 import type { PlaceKind } from '../../domain/place';
 
 /** Change the version with the format, here and in the `require` of src/native/placeIndex.ts. */
@@ -33,10 +34,22 @@ export function getStripe(lat: number): number {
     return Math.floor(lat * 4);
 }
 
-const PLACE_COLUMNS = 'lat INTEGER, lon INTEGER, kind INTEGER, altM INTEGER, names TEXT';
+const KIND_BIT_COUNT = 3;
+const ALTITUDE_OFFSET_M = 1 - MIN_ALTITUDE_M;
+
+/** Every stored column costs a byte in each row, so these two share one. */
+export function encodeKindAndAltitude(kind: PlaceKind, altM: number | null): number {
+    const altitudeBits = altM === null ? 0 : altM + ALTITUDE_OFFSET_M;
+    return (altitudeBits << KIND_BIT_COUNT) + STORED_KINDS.indexOf(kind);
+}
+
+const PLACE_COLUMNS = `lat INTEGER, lon INTEGER, kindAndAltitude INTEGER, names TEXT,
+    kind AS (kindAndAltitude % ${2 ** KIND_BIT_COUNT}),
+    altM AS (nullif(kindAndAltitude >> ${KIND_BIT_COUNT}, 0) - ${ALTITUDE_OFFSET_M})`;
 
 /** The builder folds and splits the words, so the tokenizer only has to split at spaces. */
-const WORD_INDEX = "words, content = '', detail = none, columnsize = 0, tokenize = ascii";
+const WORD_INDEX = `words, content = '', detail = none, columnsize = 0,
+    tokenize = "ascii tokenchars '_'"`;
 
 /**
  * The rowids of `places` run by stripe and then by longitude, and `blocks` holds the extent of each
@@ -46,8 +59,9 @@ const WORD_INDEX = "words, content = '', detail = none, columnsize = 0, tokenize
  */
 export const GAZETTEER_SCHEMA = `
 CREATE TABLE info (placeCount INTEGER, isSeedOnly INTEGER, attributions TEXT);
+CREATE TABLE frequentWords (word TEXT);
 CREATE TABLE places (${PLACE_COLUMNS});
-CREATE VIRTUAL TABLE placesWords USING fts5(${WORD_INDEX}, prefix = 2);
+CREATE VIRTUAL TABLE placesWords USING fts5(${WORD_INDEX});
 CREATE TABLE landmarks (${PLACE_COLUMNS});
 CREATE VIRTUAL TABLE landmarksWords USING fts5(${WORD_INDEX});
 CREATE TABLE blocks (

@@ -1,5 +1,6 @@
 import type { ServiceAdapters } from '../../ports/adapters';
 import type { Database } from '../../ports/database';
+import { GAZETTEER_DIRECTORY } from '../paths';
 import { GAZETTEER_FILE_NAME } from './format';
 
 export interface BundledGazetteer {
@@ -16,7 +17,7 @@ export async function openBundledGazetteer(
     { databaseDriver, fileStore }: Pick<ServiceAdapters, 'databaseDriver' | 'fileStore'>,
     bundledGazetteer: BundledGazetteer,
 ): Promise<Database> {
-    const directoryUri = `${fileStore.cacheDirectoryUri}gazetteer/`;
+    const directoryUri = fileStore.cacheDirectoryUri + GAZETTEER_DIRECTORY;
     const fileName = `${bundledGazetteer.contentHash}-${GAZETTEER_FILE_NAME}`;
     if ((await fileStore.getFileSize(directoryUri + fileName)) === null) {
         await fileStore.deleteEntry(directoryUri);

@@ -43,13 +43,8 @@ export function getCircleParameters(circle: Circle): number[] {
     ];
 }
 
-function buildKindCondition(kinds: readonly PlaceKind[]): string {
+export function buildKindCondition(kinds: readonly PlaceKind[]): string {
     return `kind IN (${kinds.map((kind) => STORED_KINDS.indexOf(kind)).join(', ')})`;
-}
-
-/** `terms` hold only letters and digits, and the quotes make "and", "or" and "near" plain words. */
-export function buildMatchExpression(terms: string[], match: 'prefix' | 'word'): string {
-    return terms.map((term) => `"${term}"${match === 'prefix' ? '*' : ''}`).join(' ');
 }
 
 export function listPlacesInArea(
@@ -116,4 +111,9 @@ export async function readGazetteerInfo(sql: SqlExecutor): Promise<GazetteerInfo
         attributions: string;
     }>('SELECT placeCount, isSeedOnly, attributions FROM info');
     return { ...row, isSeedOnly: row.isSeedOnly === 1, attributions: JSON.parse(row.attributions) };
+}
+
+export async function readFrequentWords(sql: SqlExecutor): Promise<Set<string>> {
+    const rows = await sql.getAll<{ word: string }>('SELECT word FROM frequentWords');
+    return new Set(rows.map(({ word }) => word));
 }

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { formatCount } from '../../domain/format';
+import type { Suggestion, SuggestionChoice } from '../../domain/suggestion';
+import { useAnswerSuggestionsMutation } from '../../store/suggestion.store';
+import { useToast } from '../Common/Toast';
+
+export interface HikeSuggestion {
+    hikeId: string;
+    suggestion: Suggestion;
+}
+
+interface SuggestionAnswers {
+    /** The choices made since the suggestions were loaded. */
+    choices: ReadonlyMap<Suggestion, SuggestionChoice>;
+    submitChoice: (items: HikeSuggestion[], choice: SuggestionChoice) => Promise<void>;
+}
+
+/** A choice shows at once, and is taken back when it cannot be stored. */
+export function useSuggestionAnswers(): SuggestionAnswers {
+    const toast = useToast();
+    const [answerSuggestions] = useAnswerSuggestionsMutation();
+    const [choices, setChoices] = useState(new Map<Suggestion, SuggestionChoice>());
+
+    async function submitChoice(items: HikeSuggestion[], choice: SuggestionChoice): Promise<void> {
+        const entries = items.map(({ suggestion }) => [suggestion, choice] as const);
+        setChoices((current) => new Map([...current, ...entries]));
+        const { error } = await answerSuggestions(
+            items.map(({ hikeId, suggestion: { spot } }) => ({ hikeId, spot, choice })),
+        );
+        if (error) {
+            const failedSuggestions = new Set(items.map(({ suggestion }) => suggestion));
+            setChoices((current) => new Map([...current].filter(([key]) => !failedSuggestions.has(key))));
+            toast.showError(error);
+        } else if (choice !== 'dismissed') {
+            const subject = items.length === 1 ? items[0].suggestion.spot.name : formatCount(items.length, 'place');
+            toast.showSuccess(`${subject} added`);
+        }
+    }
+
+    return { choices, submitChoice };
+}
