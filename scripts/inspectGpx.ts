@@ -5,6 +5,9 @@ import { statSync, symlinkSync } from 'node:fs';
 import type { GpxFileReview, GpxHike } from '../src/domain/gpx/review';
 import type { PickedFile } from '../src/ports/filePicker';
 import { reviewGpxFiles } from '../src/services/gpxReview.service';
+import { findRoutePlaces } from '../src/services/routePlaces.service';
+import { decodePoints } from '../src/storage/routeCodec';
+import { createNodePlaceIndex } from '../test/support/nodePlaceIndex';
 import {
     createTestContext,
     deleteTemporaryDirectories,
@@ -26,7 +29,11 @@ function roundTenths(value: number | null): number | null {
     return value === null ? null : Math.round(value * 10) / 10;
 }
 
-function describeHike({ title, figures, route }: GpxHike): object {
+async function describeHike(
+    context: TestContext,
+    { title, figures, route }: GpxHike,
+): Promise<object> {
+    const suggestions = await findRoutePlaces(context, decodePoints(route.encodedPoints));
     return {
         title,
         startAt: route.summary.startAt,
@@ -37,6 +44,11 @@ function describeHike({ title, figures, route }: GpxHike): object {
         descentM: roundTenths(figures.descentM),
         maxAltM: roundTenths(figures.maxAltM),
         pointCount: route.pointCount,
+        suggestedPlaces: suggestions.map(({ spot: { name, kind }, reached }) => ({
+            name,
+            kind,
+            reached,
+        })),
     };
 }
 
@@ -54,15 +66,15 @@ async function main(): Promise<void> {
         process.exitCode = 2;
         return;
     }
-    const context = createTestContext();
+    const { sandbox } = createTestContext();
+    const context = createTestContext({ placeIndex: createNodePlaceIndex(sandbox) }, sandbox);
     for (const filePath of filePaths) {
         // npm runs a script in the package root, and INIT_CWD is where the user typed the command.
         const file = pickFile(context, path.resolve(process.env.INIT_CWD ?? '.', filePath));
         const [review] = await reviewGpxFiles(context, [file]);
         const errorMessage = getErrorMessage(review);
-        console.log(
-            JSON.stringify({ filePath, errorMessage, hikes: review.hikes.map(describeHike) }),
-        );
+        const hikes = await Promise.all(review.hikes.map((hike) => describeHike(context, hike)));
+        console.log(JSON.stringify({ filePath, errorMessage, hikes }));
         if (errorMessage) {
             process.exitCode = 1;
         }

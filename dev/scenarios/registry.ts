@@ -1,3 +1,4 @@
+import { GAZETTEER_SCENARIOS } from './gazetteer';
 import { HEALTH_SCENARIOS } from './health';
 import { INSIGHTS_SCENARIOS } from './insights';
 import { JOURNAL_SCENARIOS } from './journal';
@@ -10,5 +11,6 @@ export const SCENARIOS: Record<string, Scenario | undefined> = {
     ...JOURNAL_SCENARIOS,
     ...MAP_SCENARIOS,
     ...MEDIA_SCENARIOS,
+    ...GAZETTEER_SCENARIOS,
     ...HEALTH_SCENARIOS,
 };

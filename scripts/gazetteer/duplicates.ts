@@ -78,7 +78,13 @@ function isDuplicateWithEqualName(
         // A viewpoint or massif that is mapped on a summit and named after it is that summit.
         const kinds = [place.kind, record.kind];
         const hasAliasKind = kinds.includes('viewpoint') || kinds.includes('other');
-        return kinds.includes('summit') && hasAliasKind && distanceM <= NAMESAKE_DISTANCE_M;
+        // GeoNames lists some passes as summits.
+        const isMislabelledPass =
+            place.kind === 'pass' &&
+            place.precedence < record.precedence &&
+            place.names[0] === record.names[0];
+        const isAlias = kinds.includes('summit') && (hasAliasKind || isMislabelledPass);
+        return isAlias && distanceM <= NAMESAKE_DISTANCE_M;
     }
     const mayBeNamesake =
         (place.precedence === record.precedence && isPairPrecise(place, record)) ||

@@ -34,6 +34,14 @@ test.each([
     expect(await listPlaces(createIndex([HORN], [row]))).toHaveLength(2);
 });
 
+test.each([
+    ['pass', 'pass'],
+    ['viewpoint', 'summit'],
+])('a %s that another dataset lists as a summit is one %s', async (kind, expectedKind) => {
+    const index = createIndex([`Falcon Horn,${kind},46.01254,7.01234,,`], [HORN]);
+    expect(await listPlaces(index)).toMatchObject([{ kind: expectedKind }]);
+});
+
 test('keeps two precise namesakes of one dataset', async () => {
     const index = createIndex([HORN, 'Falcon Horn,summit,46.02034,7.01234,,'], []);
     expect(await listPlaces(index)).toHaveLength(2);
@@ -60,6 +68,9 @@ test('prefers a name in Latin script', async () => {
 });
 
 test('merges across the 180° meridian', async () => {
-    const index = createIndex(['Edge,summit,-17.001,179.999,,'], ['Edge,summit,-17.001,-179.999,,']);
+    const index = createIndex(
+        ['Edge,summit,-17.001,179.999,,'],
+        ['Edge,summit,-17.001,-179.999,,'],
+    );
     expect(await listPlaces(index)).toHaveLength(1);
 });

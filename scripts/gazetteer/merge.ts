@@ -49,10 +49,11 @@ function selectNames(names: string[]): string[] {
 }
 
 function mergeRecord(place: ComparedRecord, record: ComparedRecord): void {
-    const isRecordSummit = record.kind === 'summit' && place.kind !== 'summit';
+    const isRecordSummit = record.kind === 'summit' && !['summit', 'pass'].includes(place.kind);
     if (isRecordSummit || (isPositionRounded(place) && !isPositionRounded(record))) {
-        Object.assign(place, { kind: record.kind, lat: record.lat, lon: record.lon });
+        Object.assign(place, { lat: record.lat, lon: record.lon });
     }
+    place.kind = isRecordSummit ? 'summit' : place.kind;
     place.altM ??= record.altM;
     place.names = union(place.names, record.names);
     place.nameKeys = union(place.nameKeys, record.nameKeys);

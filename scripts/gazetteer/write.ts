@@ -46,7 +46,12 @@ function selectFrequentWords(places: PlaceRecord[]): Set<string> {
 }
 
 /** The rowid of a place is its index in `places` plus 1. */
-async function insertPlaces(sql: SqlExecutor, table: string, places: PlaceRecord[], frequentWords: Set<string>): Promise<void> {
+async function insertPlaces(
+    sql: SqlExecutor,
+    table: string,
+    places: PlaceRecord[],
+    frequentWords: Set<string>,
+): Promise<void> {
     const placeRows = places.map(({ lat, lon, kind, altM, names }) => [
         convertToUnits(lat),
         convertToUnits(lon),
@@ -56,7 +61,10 @@ async function insertPlaces(sql: SqlExecutor, table: string, places: PlaceRecord
     await insertRows(sql, table, placeRows);
     const wordRows = places.map(({ names }, index) => [
         index + 1,
-        names.flatMap(getSearchableWords).map((word) => getWordToken(word, frequentWords)).join(' '),
+        names
+            .flatMap(getSearchableWords)
+            .map((word) => getWordToken(word, frequentWords))
+            .join(' '),
     ]);
     await insertRows(sql, `${table}Words (rowid, words)`, wordRows);
     await sql.execute(`INSERT INTO ${table}Words (${table}Words) VALUES ('optimize')`);
@@ -88,8 +96,14 @@ export async function writeGazetteer(
 ): Promise<void> {
     const blocks = splitIntoBlocks(places);
     const frequentWords = selectFrequentWords(places);
-    await sql.execute(`PRAGMA page_size = 8192; PRAGMA journal_mode = OFF; BEGIN; ${GAZETTEER_SCHEMA}`);
-    await insertRows(sql, 'frequentWords', [...frequentWords].map((word) => [word]));
+    await sql.execute(
+        `PRAGMA page_size = 8192; PRAGMA journal_mode = OFF; BEGIN; ${GAZETTEER_SCHEMA}`,
+    );
+    await insertRows(
+        sql,
+        'frequentWords',
+        [...frequentWords].map((word) => [word]),
+    );
     await insertPlaces(sql, 'places', blocks.flat(), frequentWords);
     await insertBlocks(sql, blocks);
     await insertPlaces(sql, 'landmarks', selectLandmarks(places), frequentWords);

@@ -101,6 +101,14 @@ export function rankCandidates(
             : score + getProminence(spot.altM, alternateNames.length);
         return { spot: { ...spot, name }, score: relevanceScore + proximityScore };
     });
-    const bestOfEachName = new Set(uniqBy(sortBy(results, ({ score }) => -score), 'spot.name'));
-    return sortBy(results, (result) => (bestOfEachName.has(result) ? 0 : REPEATED_NAME_PENALTY) - result.score).map(({ spot }) => spot);
+    const bestOfEachName = new Set(
+        uniqBy(
+            sortBy(results, ({ score }) => -score),
+            'spot.name',
+        ),
+    );
+    return sortBy(
+        results,
+        (result) => (bestOfEachName.has(result) ? 0 : REPEATED_NAME_PENALTY) - result.score,
+    ).map(({ spot }) => spot);
 }

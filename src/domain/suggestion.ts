@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
+import { getDistanceM } from './geo';
 import type { Hike } from './hike';
 import type { PlaceKind, Spot } from './place';
 import { findNearestApproach, type Approach, type Stretch } from './route/stretches';
@@ -44,6 +45,8 @@ const OFFSET_LIMITS_M: Partial<Record<PlaceKind, { reached: number; nearMiss: nu
     lake: { reached: 250, nearMiss: 500 },
 };
 
+const SHOULDER_DISTANCE_M = 300;
+
 export const MAX_OFFSET_M = Math.max(
     ...Object.values(OFFSET_LIMITS_M).map(({ nearMiss }) => nearMiss),
 );
@@ -73,6 +76,15 @@ function selectFirstVisit(passages: Passage[]): Passage {
     return { ...nearest, offsetM: Math.min(...passages.map(({ offsetM }) => offsetM)) };
 }
 
+/** Walking past a lower top right beside the summit that was reached is not worth a question. */
+function isMissedShoulder({ spot, reached }: Suggestion, suggestions: Suggestion[]): boolean {
+    const nearbySuggestions = suggestions.filter(
+        (other) => getDistanceM(spot, other.spot) <= SHOULDER_DISTANCE_M,
+    );
+    const summitAltM = findHighestSummit(nearbySuggestions)?.altM ?? -Infinity;
+    return !reached && spot.kind === 'summit' && summitAltM > (spot.altM ?? Infinity);
+}
+
 /**
  * Returns each place once, where the route first reached it or else first passed it. A place that
  * is in `savedPlaces` is given as saved, since the hiker may have renamed or corrected it.
@@ -88,11 +100,12 @@ export function buildSuggestions(passages: Passage[], savedPlaces: Spot[]): Sugg
         }
     }
     const visits = passagesByPlace.map(selectFirstVisit);
-    return sortBy(visits, 'stretchIndex', 'position').map((visit) => ({
+    const suggestions = sortBy(visits, 'stretchIndex', 'position').map((visit) => ({
         spot: savedPlaces.find((place) => isSamePlace(place, visit.spot)) ?? visit.spot,
         reached: isWithinLimit(visit, 'reached'),
         offsetM: visit.offsetM,
     }));
+    return suggestions.filter((suggestion) => !isMissedShoulder(suggestion, suggestions));
 }
 
 export function findHighestSummit(suggestions: Suggestion[]): Spot | undefined {

@@ -15,6 +15,7 @@ import { PlaceDetailScreen } from '../components/Places/PlaceDetailScreen';
 import { PlaceEditorScreen } from '../components/Places/PlaceEditorScreen';
 import { MaxHeartRateScreen } from '../components/Route/MaxHeartRateScreen';
 import { RouteMapScreen } from '../components/Route/RouteMapScreen';
+import { PlaceReviewScreen } from '../components/Suggestions/PlaceReviewScreen';
 import { useColors } from '../providers/ThemeProvider';
 import { buildNavigationTheme } from '../theme/libraryThemes';
 import { Tabs } from './Tabs';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactElement {
                     />
                     <Stack.Screen name="CoverPicker" component={CoverPickerScreen} />
                     <Stack.Screen name="MediaBatch" component={MediaBatchScreen} />
+                    <Stack.Screen name="PlaceReview" component={PlaceReviewScreen} />
                     <Stack.Screen name="HealthImport" component={HealthImportScreen} />
                 </Stack.Navigator>
             </BottomSheetModalProvider>

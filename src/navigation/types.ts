@@ -24,6 +24,8 @@ export type RootStackParamList = {
     MediaViewer: { hikeId: string; mediaId: string };
     CoverPicker: { hikeId: string };
     MediaBatch: undefined;
+    /** Without `hikeIds` it reviews the whole journal. */
+    PlaceReview: { hikeIds?: string[] };
     GpxImport: { hikeId?: string };
     HealthImport: { hikeId?: string };
 };

@@ -22,6 +22,7 @@ import { prepareRoute } from '../storage/route.repository';
 import type { ServiceContext } from './context';
 import { readGpxFile } from './gpxFile.service';
 import { findMatchingHike } from './recordedHike.service';
+import { findSummitTitle } from './routePlaces.service';
 import { createYielder } from './scheduling';
 import { getSettings } from './settings.service';
 
@@ -41,7 +42,10 @@ async function reviewTrack(
     const route = prepareRoute(track.points);
     const { summary } = route;
     const { startAt, durationSec } = summary;
-    const title = givenTitle ?? getFallbackTitle(fileName, startAt);
+    const title =
+        givenTitle ??
+        (await findSummitTitle(context, track.points)) ??
+        getFallbackTitle(fileName, startAt);
     const statedFigures = getStatedFigures(track, summary);
     const figures = {
         ...statedFigures,

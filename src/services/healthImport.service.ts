@@ -1,15 +1,16 @@
 import { CancellationError, getUserMessage, UserFacingError } from '../domain/errors';
 import { formatShortDate } from '../domain/formatDate';
-import { getWorkoutTitle } from '../domain/health/candidate';
+import { findGivenTitle, getWorkoutTitle } from '../domain/health/candidate';
 import type { Workout, WorkoutDetails } from '../domain/health/workout';
 import type { TaskOptions } from '../domain/progress';
 import { findLimitViolation } from '../domain/recordedHike';
-import type { PreparedRoute } from '../domain/route/types';
+import type { PreparedRoute, RoutePoint } from '../domain/route/types';
 import { findHike } from '../storage/hike.repository';
 import { prepareRoute } from '../storage/route.repository';
 import type { ServiceContext } from './context';
 import { listImportedWorkoutIds } from './health.service';
 import { attachRoute, saveRecordedHike } from './recordedHike.service';
+import { findSummitTitle } from './routePlaces.service';
 import { createYielder } from './scheduling';
 import { getSettings } from './settings.service';
 import { waitForHealthStore } from './waitForHealthStore';
@@ -38,12 +39,13 @@ async function readRoute(
     { healthSource }: ServiceContext,
     workoutId: string,
     signal: AbortSignal | undefined,
-): Promise<{ route: PreparedRoute | null; isRefused: boolean }> {
+): Promise<{ points: RoutePoint[]; route: PreparedRoute | null; isRefused: boolean }> {
     const { points, isRefused } = await waitForHealthStore(healthSource.getRoute(workoutId), {
         signal,
         canShowDialog: true,
     });
     return {
+        points,
         route: points.length >= MIN_ROUTE_POINT_COUNT ? prepareRoute(points) : null,
         isRefused,
     };
@@ -64,12 +66,16 @@ async function importWorkout(
     if (violation) {
         throw new UserFacingError(violation);
     }
-    const { route, isRefused } = await readRoute(context, id, signal);
+    const { points, route, isRefused } = await readRoute(context, id, signal);
+    const title =
+        findGivenTitle(workout) ??
+        (await findSummitTitle(context, points)) ??
+        getWorkoutTitle(workout);
     const hike = await saveRecordedHike(context, {
         route,
         fields: {
             ...details,
-            title: getWorkoutTitle(workout),
+            title,
             startAt,
             durationSec,
             source: 'health',

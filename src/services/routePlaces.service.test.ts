@@ -1,7 +1,8 @@
 import { addPlace } from '../../test/support/builders';
 import { createFailingPlaceIndex, createFakePlaceIndex } from '../../test/support/fakePlaceIndex';
 import { buildLine, buildSpotAt } from '../../test/support/suggestionBuilders';
-import { createTestContext } from '../../test/support/testContext';
+import { createPickedFile, createTestContext } from '../../test/support/testContext';
+import { reviewGpxFiles } from './gpxReview.service';
 import { findRoutePlaces, findSummitTitle } from './routePlaces.service';
 
 const createContext = (spots) => createTestContext({ placeIndex: createFakePlaceIndex(spots) });
@@ -46,8 +47,24 @@ test.each([
     ['two segments', [...buildLine(0, 500), ...buildLine(1500, 2000, 1)]],
     ['two points 3 km apart', [...buildLine(0, 500), ...buildLine(3500, 4000)]],
 ])('ignores a place in the gap between %s', async (_description, points) => {
-    expect(await findNames(createContext([buildSpotAt('Gap', 'summit', 1000, 0)]), points)).toEqual([]);
+    expect(await findNames(createContext([buildSpotAt('Gap', 'summit', 1000, 0)]), points)).toEqual(
+        [],
+    );
 });
+
+test.each([
+    [1950, ['Main']],
+    [2050, ['Main', 'Neighbour']],
+])(
+    'beside a reached summit of 2,000 m, a missed one of %s m gives %j',
+    async (altM, expectedNames) => {
+        const context = createContext([
+            buildSpotAt('Main', 'summit', 1500, 0, 2000),
+            buildSpotAt('Neighbour', 'summit', 1600, 150, altM),
+        ]);
+        expect(await findNames(context, buildLine())).toEqual(expectedNames);
+    },
+);
 
 test('finds a saved place that the gazetteer lacks', async () => {
     const context = createContext([]);
@@ -59,7 +76,9 @@ test('gives a place once, as saved, when the gazetteer has it too', async () => 
     const context = createContext([buildSpotAt('Falcon Peak', 'summit', 2000, 10)]);
     const misplacedSpot = { ...buildSpotAt('falcon peak', 'summit', 2000, 300), providerId: null };
     const place = await addPlace(context, misplacedSpot);
-    expect(await findRoutePlaces(context, buildLine())).toMatchObject([{ spot: place, reached: true }]);
+    expect(await findRoutePlaces(context, buildLine())).toMatchObject([
+        { spot: place, reached: true },
+    ]);
 });
 
 test('the title is the highest summit that was reached', async () => {
@@ -80,4 +99,17 @@ test('a summit without an altitude can be the title', async () => {
 test('there is no title when the gazetteer fails', async () => {
     const context = createTestContext({ placeIndex: createFailingPlaceIndex() });
     expect(await findSummitTitle(context, buildLine())).toBeNull();
+});
+
+test.each([
+    ['', 'Falcon Peak'],
+    ['Sunday outing', 'Sunday outing'],
+])('a GPX track named "%s" gets the title %s', async (trackName, expectedTitle) => {
+    const context = createContext([buildSpotAt('Falcon Peak', 'summit', 500, 0)]);
+    const points = buildLine().map(({ lat, lon }) => `<trkpt lat="${lat}" lon="${lon}"/>`);
+    const gpx = `<gpx><trk><name>${trackName}</name><trkseg>${points.join('')}</trkseg></trk></gpx>`;
+    const [review] = await reviewGpxFiles(context, [
+        createPickedFile(context.sandbox, 'a.gpx', gpx),
+    ]);
+    expect(review.hikes).toMatchObject([{ title: expectedTitle }]);
 });

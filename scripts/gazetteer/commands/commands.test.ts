@@ -33,7 +33,10 @@ describe('build:gazetteer without a path', () => {
             response.writeHead(404).end();
             return;
         }
-        const lines = [buildDumpLine('Falcon Horn', 'PK', '3000'), buildDumpLine('Town', 'PPL', '')];
+        const lines = [
+            buildDumpLine('Falcon Horn', 'PK', '3000'),
+            buildDumpLine('Town', 'PPL', ''),
+        ];
         const archive = new ZipFile();
         archive.addBuffer(Buffer.from(`${lines.join('\n')}\n`), 'allCountries.txt');
         archive.end();

@@ -1,6 +1,12 @@
 import type { Page } from 'playwright-core';
 
-import { getText, openHike, openTab, pressButton, scrollToTop } from '../../../test/support/browser';
+import {
+    getText,
+    openHike,
+    openTab,
+    pressButton,
+    scrollToTop,
+} from '../../../test/support/browser';
 import type { ScreenshotTour } from '../screenshot';
 
 async function openReview(page: Page): Promise<void> {
@@ -8,7 +14,11 @@ async function openReview(page: Page): Promise<void> {
     await pressButton(page, /^Find places on my hikes/);
 }
 
-function createReviewTour(name: string, scenario: string, expectedText: string | RegExp): ScreenshotTour {
+function createReviewTour(
+    name: string,
+    scenario: string,
+    expectedText: string | RegExp,
+): ScreenshotTour {
     return {
         name,
         scenario,
@@ -30,8 +40,14 @@ export const TOURS: ScreenshotTour[] = [
             await openReview(page);
             await getText(page, /places found on/).waitFor();
             await capture('review');
-            await page.getByRole('button', { name: /^Yes, I reached/ }).first().click();
-            await page.getByRole('button', { name: /^Dismiss/ }).first().click();
+            await page
+                .getByRole('button', { name: /^Yes, I reached/ })
+                .first()
+                .click();
+            await page
+                .getByRole('button', { name: /^Dismiss/ })
+                .first()
+                .click();
             await capture('review-answered');
         },
     },

@@ -8,7 +8,9 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
     label: string;
-    isSelected: boolean;
+    /** Omitted for a chip that runs an action. */
+    isSelected?: boolean;
+    isFilled?: boolean;
     onPress: () => void;
     icon?: IconName;
     /** Selects the fill that contrasts with a card instead of the background. */
@@ -19,13 +21,14 @@ interface ChipProps {
 export function Chip({
     label,
     isSelected,
+    isFilled = isSelected,
     onPress,
     icon,
     isOnCard,
     accessibilityLabel = label,
 }: ChipProps): ReactElement {
     const styles = useControlStyles();
-    const contentColor = isSelected ? 'onAction' : 'text';
+    const contentColor = isFilled ? 'onAction' : 'text';
     return (
         <Touchable
             accessibilityLabel={accessibilityLabel}
@@ -37,7 +40,7 @@ export function Chip({
                 style={[
                     styles.chip,
                     isOnCard && styles.backgroundFill,
-                    isSelected && styles.actionFill,
+                    isFilled && styles.actionFill,
                 ]}
             >
                 {icon && <Icon name={icon} size={17} color={contentColor} />}

@@ -6,6 +6,7 @@ import type { Workout } from '../../domain/health/workout';
 import type { Progress } from '../../domain/progress';
 import { useImportWorkoutsTask, type HealthImportResult } from '../../store/health.store';
 import { useToast } from '../Common/Toast';
+import { usePlaceReview } from '../Suggestions/usePlaceReview';
 
 interface WorkoutImport {
     isRunning: boolean;
@@ -35,6 +36,7 @@ function formatFailures(result: HealthImportResult): string | null {
 export function useWorkoutImport(): WorkoutImport {
     const navigation = useNavigation();
     const toast = useToast();
+    const openPlaceReview = usePlaceReview();
     const { isRunning, progress, start, cancel } = useImportWorkoutsTask();
     const [lastResult, setLastResult] = useState<HealthImportResult | null>(null);
 
@@ -56,6 +58,7 @@ export function useWorkoutImport(): WorkoutImport {
         }
         if (!result.isCancelled && navigation.isFocused()) {
             navigation.goBack();
+            await openPlaceReview(result.hikeIds);
         }
     }
 

@@ -4,6 +4,7 @@ import type { HikeOverview } from '../../domain/hike';
 import { CoverButton } from '../Media/CoverButton';
 import { MediaSection } from '../Media/MediaSection';
 import { RouteSection } from '../Route/RouteSection';
+import { HikeSuggestionsCard } from '../Suggestions/HikeSuggestionsCard';
 import { CoverPage } from './CoverPage';
 import { HikeActions } from './HikeActions';
 import { HikeNotes } from './HikeNotes';
@@ -22,6 +23,7 @@ export function HikeDetail({ overview }: { overview: HikeOverview }): ReactEleme
             <MediaSection hikeId={hike.id} />
             <HikeNotes hike={hike} />
             <RouteSection hikeId={hike.id}>
+                <HikeSuggestionsCard hikeId={hike.id} />
                 <HikePlaces hikeId={hike.id} places={places} />
             </RouteSection>
         </CoverPage>

@@ -21,6 +21,7 @@ import { ListRow } from '../Common/ListRow';
 import { MessageCard } from '../Common/MessageCard';
 import { PlaceBadge } from '../Common/PlaceBadge';
 import { SearchField } from '../Common/SearchField';
+import { FindPlacesRow } from '../Suggestions/FindPlacesRow';
 import { ReachedMark } from './ReachedMark';
 import { useStyles } from './style';
 
@@ -89,6 +90,7 @@ export function PlaceList({ places }: { places: PlaceSummary[] }): ReactElement 
             contentContainerStyle={layoutStyles.listContent}
             ListHeaderComponent={
                 <View style={styles.filters}>
+                    <FindPlacesRow />
                     <SearchField
                         placeholder="Search your places"
                         value={searchText}

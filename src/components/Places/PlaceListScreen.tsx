@@ -8,6 +8,7 @@ import { IconButton } from '../Common/IconButton';
 import { MessageCard } from '../Common/MessageCard';
 import { QueryPlaceholder } from '../Common/QueryPlaceholder';
 import { Screen, ScrollContent } from '../Common/Screen';
+import { FindPlacesRow } from '../Suggestions/FindPlacesRow';
 import { PlaceList } from './PlaceList';
 
 export function PlaceListScreen(): ReactElement {
@@ -51,6 +52,7 @@ export function PlaceListScreen(): ReactElement {
                             skeletonHeights={[48, 36, 250, 130]}
                         />
                     )}
+                    {places && <FindPlacesRow />}
                 </ScrollContent>
             )}
         </Screen>

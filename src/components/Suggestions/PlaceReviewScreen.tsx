@@ -12,7 +12,10 @@ import { Screen, ScrollContent } from '../Common/Screen';
 import { ReviewList } from './ReviewList';
 
 /** Leaving the screen cancels the scan. */
-export function PlaceReviewScreen({ navigation, route }: RootScreenProps<'PlaceReview'>): ReactElement {
+export function PlaceReviewScreen({
+    navigation,
+    route,
+}: RootScreenProps<'PlaceReview'>): ReactElement {
     const { hikeIds = null } = route.params;
     const { start, isRunning, progress } = useScanHikesTask();
     const [outcome, setOutcome] = useState<TaskOutcome<HikeSuggestions[]> | null>(null);
@@ -33,7 +36,11 @@ export function PlaceReviewScreen({ navigation, route }: RootScreenProps<'PlaceR
                         onCancel={navigation.goBack}
                     />
                 ) : outcome.status === 'failed' ? (
-                    <ErrorCard title="Your routes couldn’t be searched" error={outcome} onRetry={startScan} />
+                    <ErrorCard
+                        title="Your routes couldn’t be searched"
+                        error={outcome}
+                        onRetry={startScan}
+                    />
                 ) : (
                     <MessageCard
                         title="No new places found"

@@ -51,18 +51,24 @@ export function ReviewList({ header, results }: ReviewListProps): ReactElement {
             ),
         [results],
     );
-    const openItems = items.filter(({ suggestion }) => suggestion.reached && !choices.has(suggestion));
+    const openItems = items.filter(
+        ({ suggestion }) => suggestion.reached && !choices.has(suggestion),
+    );
     const hasBulkAction = openItems.length > 1;
     const footer = (
         <>
             {hasBulkAction && (
                 <Button
-                    label={`Yes to all ${openItems.length} on the route`}
+                    label={`Yes to all ${openItems.length} on your routes`}
                     icon="check-all"
                     onPress={() => submitChoice(openItems, 'reached')}
                 />
             )}
-            <Button label="Done" variant={hasBulkAction ? 'secondary' : 'primary'} onPress={navigation.goBack} />
+            <Button
+                label="Done"
+                variant={hasBulkAction ? 'secondary' : 'primary'}
+                onPress={navigation.goBack}
+            />
         </>
     );
     return (
@@ -75,8 +81,8 @@ export function ReviewList({ header, results }: ReviewListProps): ReactElement {
                 contentContainerStyle={layoutStyles.listContent}
                 ListHeaderComponent={
                     <AppText color="textSecondary">
-                        {formatCount(items.length, 'place')} found on {formatCount(results.length, 'hike')}.
-                        Nothing is added until you say so.
+                        {formatCount(items.length, 'place')} found on{' '}
+                        {formatCount(results.length, 'hike')}. Nothing is added until you say so.
                     </AppText>
                 }
                 renderItem={({ item }) => (

@@ -48,7 +48,8 @@ export function SuggestionRow({ suggestion, choice, onChoose }: SuggestionRowPro
                     </AppText>
                 </View>
                 {!choice && !reached && (
-                    <Chip isOnCard
+                    <Chip
+                        isOnCard
                         isFilled
                         label="Not reached"
                         accessibilityLabel={`Add ${spot.name} as not reached`}
@@ -56,7 +57,8 @@ export function SuggestionRow({ suggestion, choice, onChoose }: SuggestionRowPro
                     />
                 )}
                 {!choice && (
-                    <Chip isOnCard
+                    <Chip
+                        isOnCard
                         isFilled={reached}
                         label={reached ? 'Yes' : 'I reached it'}
                         accessibilityLabel={`Yes, I reached ${spot.name}`}
@@ -67,7 +69,11 @@ export function SuggestionRow({ suggestion, choice, onChoose }: SuggestionRowPro
             {choice ? (
                 <View style={styles.answerMark}>
                     {choice !== 'dismissed' && (
-                        <Icon name={choice === 'reached' ? 'check-circle' : 'check'} size={24} color="tint" />
+                        <Icon
+                            name={choice === 'reached' ? 'check-circle' : 'check'}
+                            size={24}
+                            color="tint"
+                        />
                     )}
                 </View>
             ) : (

@@ -30,10 +30,15 @@ export function useSuggestionAnswers(): SuggestionAnswers {
         );
         if (error) {
             const failedSuggestions = new Set(items.map(({ suggestion }) => suggestion));
-            setChoices((current) => new Map([...current].filter(([key]) => !failedSuggestions.has(key))));
+            setChoices(
+                (current) => new Map([...current].filter(([key]) => !failedSuggestions.has(key))),
+            );
             toast.showError(error);
         } else if (choice !== 'dismissed') {
-            const subject = items.length === 1 ? items[0].suggestion.spot.name : formatCount(items.length, 'place');
+            const subject =
+                items.length === 1
+                    ? items[0].suggestion.spot.name
+                    : formatCount(items.length, 'place');
             toast.showSuccess(`${subject} added`);
         }
     }

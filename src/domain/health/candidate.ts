@@ -22,11 +22,14 @@ export function getTimeInterval({ startAt, durationSec }: Timed): TimeInterval {
     return { startMs, endMs: startMs + durationSec * 1000 };
 }
 
-export function getWorkoutTitle({ title, startAt, activity }: Workout): string {
+export function findGivenTitle({ title }: Workout): string | null {
     const name = cleanName(title ?? '', MAX_TITLE_LENGTH);
-    return isGivenName(name)
-        ? name
-        : getDefaultTitle(startAt, activity === 'hiking' ? 'hike' : 'walk');
+    return isGivenName(name) ? name : null;
+}
+
+export function getWorkoutTitle(workout: Workout): string {
+    const noun = workout.activity === 'hiking' ? 'hike' : 'walk';
+    return findGivenTitle(workout) ?? getDefaultTitle(workout.startAt, noun);
 }
 
 /** True for the workout that the hike came from, and for any that overlaps it in time. */

@@ -67,7 +67,9 @@ test('agrees with a scan of all places for any circle', async () => {
     });
     await fc.assert(
         fc.asyncProperty(circles, async ({ lat, lon, radiusM }) => {
-            const expected = storedPlaces.filter((place) => getDistanceM({ lat, lon }, place) <= radiusM);
+            const expected = storedPlaces.filter(
+                (place) => getDistanceM({ lat, lon }, place) <= radiusM,
+            );
             const actual = await index.findNearbyPlaces(lat, lon, radiusM);
             expect(getNames(actual).sort()).toEqual(getNames(expected).sort());
         }),

@@ -80,14 +80,17 @@ describe('two places of one name', () => {
     });
 });
 
-test.each(['h', 'ho', 'hor'])('"%s" finds a low place near the centre among many high ones', async (text) => {
-    const highRows = Array.from(
-        { length: 400 },
-        (_, index) => `Horn${index},summit,${index / 10},10,3000,`,
-    );
-    const index = createIndex([...highRows, 'Hörst,summit,60,179.99,100,']);
-    expect((await searchNames(index, text, { lat: 60, lon: -179.99 }))[0]).toBe('Hörst');
-});
+test.each(['h', 'ho', 'hor'])(
+    '"%s" finds a low place near the centre among many high ones',
+    async (text) => {
+        const highRows = Array.from(
+            { length: 400 },
+            (_, index) => `Horn${index},summit,${index / 10},10,3000,`,
+        );
+        const index = createIndex([...highRows, 'Hörst,summit,60,179.99,100,']);
+        expect((await searchNames(index, text, { lat: 60, lon: -179.99 }))[0]).toBe('Hörst');
+    },
+);
 
 test('a kind word finds the nearest places of that kind first', async () => {
     const names = await searchNames(seedIndex, 'Huts', { lat: 47.4211, lon: 10.9863 });

@@ -49,7 +49,9 @@ export function createSqlitePlaceIndex(openDatabase: () => Promise<Database>): P
         const database = await openDatabase();
         // The exclusive locking mode spares each query a file lock. An automatic index would make
         // a query for one kind read every place.
-        await database.execute('PRAGMA query_only = ON; PRAGMA locking_mode = EXCLUSIVE; PRAGMA automatic_index = OFF');
+        await database.execute(
+            'PRAGMA query_only = ON; PRAGMA locking_mode = EXCLUSIVE; PRAGMA automatic_index = OFF',
+        );
         return database;
     }
 
