@@ -269,7 +269,8 @@ describeWithSamples('sample files', () => {
                 errorMessage: null,
                 pointCount: expected.pointCount || expected.routePointCount,
                 waypointCount: expected.waypointCount,
-                hasHeartRate: expected.hasHeartRate,
+                // Every reading in the OpenTracks file is 0.
+                hasHeartRate: expected.hasHeartRate && name !== 'opentracks-offset.gpx',
                 isDistanceRight: true,
                 isAscentRight: true,
             });

@@ -1,9 +1,9 @@
 import { getUserMessage, throwIfCancelled } from '../domain/errors';
-import type { GpxImportResult, GpxSelection } from '../domain/gpx/review';
+import type { GpxHike, GpxImportResult, GpxSelection } from '../domain/gpx/review';
 import type { TaskOptions } from '../domain/progress';
 import { findOrInsertPlace } from '../storage/spot.repository';
 import type { ServiceContext } from './context';
-import { saveRecordedHike } from './recordedHike.service';
+import { attachRoute, saveRecordedHike } from './recordedHike.service';
 import { createYielder } from './scheduling';
 
 /**
@@ -53,4 +53,11 @@ export async function importGpxSelection(
         result.placesErrorMessage = signal?.aborted ? null : getUserMessage(error);
     }
     return result;
+}
+
+export function attachGpxRoute(
+    context: ServiceContext,
+    { hikeId, hike }: { hikeId: string; hike: GpxHike },
+): Promise<void> {
+    return attachRoute(context, { hikeId, route: hike.route, importedFigures: hike.figures });
 }
