@@ -6,6 +6,7 @@ import { useMemo, type ReactElement } from 'react';
 import { HealthImportScreen } from '../components/HealthImport/HealthImportScreen';
 import { HikeDetailScreen } from '../components/HikeDetail/HikeDetailScreen';
 import { HikeEditorScreen } from '../components/HikeEditor/HikeEditorScreen';
+import { GpxImportScreen } from '../components/Import/GpxImportScreen';
 import { MediaBatchScreen } from '../components/Media/Batch/MediaBatchScreen';
 import { CoverPickerScreen } from '../components/Media/CoverPickerScreen';
 import { MediaGridScreen } from '../components/Media/MediaGridScreen';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
                     <Stack.Screen name="CoverPicker" component={CoverPickerScreen} />
                     <Stack.Screen name="MediaBatch" component={MediaBatchScreen} />
                     <Stack.Screen name="PlaceReview" component={PlaceReviewScreen} />
+                    <Stack.Screen name="GpxImport" component={GpxImportScreen} />
                     <Stack.Screen name="HealthImport" component={HealthImportScreen} />
                 </Stack.Navigator>
             </BottomSheetModalProvider>
