@@ -37,6 +37,8 @@ export const lightColors = {
     mapRoad: '#FBF8EE',
     mapBorder: '#CDC2A3',
     mapGrid: 'rgba(120, 100, 40, 0.09)',
+    /** A `boxShadow` that sets a control apart from the map. */
+    mapControlShadow: '0 1px 6px rgba(13, 22, 24, 0.2)',
     sky: '#D5E9E3',
     sun: '#F7E3B0',
     /** From the farthest ridge to the nearest. */
@@ -73,6 +75,7 @@ export const darkColors: Colors = {
     mapRoad: '#34484A',
     mapBorder: '#41585A',
     mapGrid: 'rgba(185, 203, 207, 0.07)',
+    mapControlShadow: '0 0 0 1px #41585A',
     sky: '#1B3239',
     sun: '#E9DDB8',
     ridges: ['#2F5F62', '#28535A', '#1E4049', '#142C34'],

@@ -25,3 +25,14 @@ export async function zoomOut(page: Page, stepCount: number): Promise<void> {
         await page.waitForTimeout(ZOOM_ANIMATION_MS);
     }
 }
+
+/** Taps the drawn routes at a third of their length. */
+export async function tapRoute(page: Page): Promise<void> {
+    const routes = page.locator('[data-testid="map-routes"][d^="M"]').last();
+    const { x, y } = await routes.evaluate((path: SVGPathElement) => {
+        const point = path.getPointAtLength(path.getTotalLength() / 3);
+        const screenPoint = point.matrixTransform(path.getScreenCTM() ?? undefined);
+        return { x: screenPoint.x, y: screenPoint.y };
+    });
+    await page.mouse.click(x, y);
+}

@@ -1,7 +1,13 @@
 import type { Page } from 'playwright-core';
 
 import { getText, openTab, pressButton } from '../../../test/support/browser';
-import { longPressMap, openMapTab, searchMap, zoomOut } from '../../../test/support/browserMap';
+import {
+    longPressMap,
+    openMapTab,
+    searchMap,
+    tapRoute,
+    zoomOut,
+} from '../../../test/support/browserMap';
 import type { ScreenshotTour } from '../screenshot';
 
 /** A tour of one picture, named after its scenario. */
@@ -28,6 +34,9 @@ export const TOURS: ScreenshotTour[] = [
         async visitStates(page, capture) {
             await openMapTab(page);
             await capture('last-hike');
+            await tapRoute(page);
+            await capture('hike');
+            await pressButton(page, 'Close');
             await zoomOut(page, 2);
             await pressButton(page, 'Nearby spots');
             await capture('nearby');
@@ -51,13 +60,7 @@ export const TOURS: ScreenshotTour[] = [
             await capture('location');
             await zoomOut(page, 4);
             await capture('region');
-            await page
-                .getByRole('button', { name: /, Hike$/ })
-                .first()
-                .dispatchEvent('click');
-            await capture('hike');
-            await pressButton(page, 'Close');
-            await zoomOut(page, 8);
+            await zoomOut(page, 4);
             await capture('continent');
         },
     },

@@ -15,6 +15,7 @@ interface ChipProps {
     icon?: IconName;
     /** Selects the fill that contrasts with a card instead of the background. */
     isOnCard?: boolean;
+    isOnMap?: boolean;
     accessibilityLabel?: string;
 }
 
@@ -25,6 +26,7 @@ export function Chip({
     onPress,
     icon,
     isOnCard,
+    isOnMap,
     accessibilityLabel = label,
 }: ChipProps): ReactElement {
     const styles = useControlStyles();
@@ -40,6 +42,7 @@ export function Chip({
                 style={[
                     styles.chip,
                     isOnCard && styles.backgroundFill,
+                    isOnMap && styles.chipOnMap,
                     isFilled && styles.actionFill,
                 ]}
             >

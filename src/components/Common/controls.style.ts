@@ -28,6 +28,7 @@ export const useControlStyles = createStyleHook((colors) => ({
         borderRadius: 999,
         backgroundColor: colors.surface,
     },
+    chipOnMap: { boxShadow: colors.mapControlShadow },
     chipGroup: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
     chipScroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
     chipScrollerContent: { gap: 6, paddingHorizontal: SCREEN_MARGIN },

@@ -1,22 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { getBoundsAround } from '../../domain/map/bounds';
 import type { Place } from '../../domain/place';
-import type { MapLine, MapMarker } from '../../ports/mapView';
+import type { MapLine, MapMarker, MapViewport } from '../../ports/mapView';
+import { useGetOverviewRoutesQuery } from '../../store/map.store';
 import { Card } from '../Common/Card';
 import { IconButton } from '../Common/IconButton';
 import { JournalMap } from './JournalMap';
 import { useStyles } from './style';
 
-const RADIUS_M = 1200;
+const RADIUS_M = 1500;
 const NO_LINES: MapLine[] = [];
 
-/** A place on a small map that opens the Map tab. */
+/** A place and the routes around it, on a small map that opens the Map tab. */
 export function PlaceMap({ place }: { place: Place }): ReactElement {
     const { id, name, kind, lat, lon } = place;
     const styles = useStyles();
     const navigation = useNavigation();
+    const [viewport, setViewport] = useState<MapViewport | null>(null);
+    const { data: routes } = useGetOverviewRoutesQuery(viewport ?? skipToken);
     const focusBounds = useMemo(() => getBoundsAround({ lat, lon }, RADIUS_M), [lat, lon]);
     const marker: MapMarker = {
         id,
@@ -32,7 +36,8 @@ export function PlaceMap({ place }: { place: Place }): ReactElement {
                 accessibilityLabel={`Map around ${name}`}
                 isInteractive={false}
                 focusBounds={focusBounds}
-                lines={NO_LINES}
+                lines={routes?.lines ?? NO_LINES}
+                onViewportChange={setViewport}
                 markers={[marker]}
                 onPress={openMapTab}
             />

@@ -20,8 +20,9 @@ function buildBounds(center: Coordinate, latRadius: number, lonRadius: number): 
     };
 }
 
+/** Returns as much of the inhabited world as a phone shows, turned to `centerLon`. */
 export function getWorldBounds(centerLon = DEFAULT_WORLD_CENTER_LON): Bounds {
-    return buildBounds({ lat: 0, lon: centerLon }, 90, 180);
+    return buildBounds({ lat: 10, lon: centerLon }, 60, 50);
 }
 
 export function getBoundsAround(center: Coordinate, radiusM: number): Bounds {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { getBounds, getDistanceM } from '../geo';
-import { containsCoordinate, getWorldBounds } from './bounds';
+import { containsCoordinate } from './bounds';
 import {
     fitCamera,
     getCoordinateAt,
@@ -68,8 +68,8 @@ test('a viewport across the 180° meridian contains both sides', () => {
     expect(results).toEqual([true, true, false]);
 });
 
-test('the world view fills the screen from top to bottom', () => {
-    const { bounds } = getViewport(fitCamera(getWorldBounds(), SIZE), SIZE);
+test('zooming out stops when the world fills the screen from top to bottom', () => {
+    const { bounds } = getViewport(zoomCamera(ALPINE_CAMERA, -20, { x: 0, y: 0 }, SIZE), SIZE);
 
     expect([bounds.minLat, bounds.maxLat]).toEqual([expect.closeTo(-85.05), expect.closeTo(85.05)]);
 });

@@ -14,8 +14,8 @@ export interface Box {
 export const LABEL_HEIGHT = 16;
 const MAX_LABEL_WIDTH = 132;
 const LABEL_PADDING = 10;
-/** A generous mean advance of the label font. Text cannot be measured before it is drawn. */
-const LATIN_CHARACTER_WIDTH = 6.2;
+/** The mean advance of the label font. Text cannot be measured before it is drawn. */
+const LATIN_CHARACTER_WIDTH = 5.8;
 const WIDE_CHARACTER_WIDTH = 11;
 const FIRST_WIDE_CODE_POINT = 0x1100;
 

@@ -8,17 +8,19 @@ import { containsCoordinate, getBoundsRadiusM } from './bounds';
 import type { MapViewport } from './types';
 
 export const MAX_NEARBY_SPOT_COUNT = 40;
-const MAX_NEARBY_RADIUS_M = 100_000;
 const MAX_SAVED_MATCH_COUNT = 20;
 
 export interface NearbyArea extends Coordinate {
     radiusM: number;
 }
 
-/** Returns the circle around the viewport, or null when the viewport is too large to be "nearby". */
-export function findNearbyArea({ center, bounds }: MapViewport): NearbyArea | null {
+/** Returns the circle around the viewport, or null when its radius exceeds `maxRadiusM`. */
+export function findNearbyArea(
+    { center, bounds }: MapViewport,
+    maxRadiusM: number,
+): NearbyArea | null {
     const radiusM = getBoundsRadiusM(bounds);
-    return radiusM <= MAX_NEARBY_RADIUS_M ? { ...center, radiusM } : null;
+    return radiusM <= maxRadiusM ? { ...center, radiusM } : null;
 }
 
 export function getSpotKey({ providerId, name, lat, lon }: Spot): string {

@@ -4,6 +4,9 @@ import { Text, View } from 'react-native';
 import { getLabelWidth } from '../../../domain/map/markerLayout';
 import { useStyles } from './style';
 
+/** The width is an estimate, and a name of wide letters must not be cut. */
+const LABEL_SLACK = 16;
+
 interface LabelledSymbolProps extends PropsWithChildren {
     label: string;
     isStrong?: boolean;
@@ -16,7 +19,7 @@ export function LabelledSymbol({ label, isStrong, children }: LabelledSymbolProp
         <View style={styles.symbol}>
             <View style={styles.labelRow} />
             {children}
-            <View style={[styles.labelRow, { width: getLabelWidth(label) }]}>
+            <View style={[styles.labelRow, { width: getLabelWidth(label) + LABEL_SLACK }]}>
                 <Text
                     allowFontScaling={false}
                     numberOfLines={1}

@@ -14,6 +14,7 @@ import { Anchor, type AnchorSpace } from './Anchor';
 import { useStyles } from './style';
 
 const MAX_SUMMIT_COUNT = 40;
+const MAX_RADIUS_M = 400_000;
 const EDGE_MARGIN = 4;
 
 interface SummitLabelsProps extends AnchorSpace {
@@ -37,7 +38,7 @@ function getControlBoxes({ width, height }: Size, insets: MapInsets): Box[] {
 export function SummitLabels(props: SummitLabelsProps): ReactElement {
     const { camera, liveCamera, size, insets, markerLayout, routeShapes } = props;
     const styles = useStyles();
-    const area = findNearbyArea(getViewport(camera, size));
+    const area = findNearbyArea(getViewport(camera, size), MAX_RADIUS_M);
     const { data } = useFindNearbySpotsQuery(
         area ? { ...area, kinds: ['summit'], maxCount: MAX_SUMMIT_COUNT } : skipToken,
     );

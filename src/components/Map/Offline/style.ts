@@ -1,4 +1,5 @@
 import { SUMMIT_SYMBOL_SIZE } from '../../../domain/map/summitLabels';
+import { applyOpacity } from '../../../theme/colors';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { SCREEN_MARGIN, TOUCH_SIZE } from '../../../theme/metrics';
 import { FONTS } from '../../../theme/typography';
@@ -29,8 +30,12 @@ export const useStyles = createStyleHook((colors) => ({
     },
     scaleBar: { position: 'absolute', left: SCREEN_MARGIN, pointerEvents: 'none' },
     scaleText: {
-        marginLeft: 6,
+        alignSelf: 'flex-start',
+        marginLeft: 2,
         marginBottom: -2,
+        paddingHorizontal: 4,
+        borderRadius: 5,
+        backgroundColor: applyOpacity(colors.mapLand, 0.8),
         fontFamily: FONTS.regular,
         fontSize: 11,
         color: colors.textSecondary,

@@ -41,6 +41,7 @@ export function MapControls(props: MapControlsProps): ReactElement {
                     <>
                         <View style={styles.controlRow}>
                             <Chip
+                                isOnMap
                                 icon="map-marker-radius"
                                 label="Nearby spots"
                                 isSelected={isNearbyOn}

@@ -10,6 +10,7 @@ export function NearbyFilterChips({ nearby }: { nearby: NearbySpots }): ReactEle
             {(['all', ...PLACE_KINDS] as const).map((filter) => (
                 <Chip
                     key={filter}
+                    isOnMap
                     label={filter === 'all' ? 'All' : PLACE_KIND_LABELS[filter].plural}
                     isSelected={nearby.filter === filter}
                     onPress={() => nearby.setFilter(filter)}

@@ -24,7 +24,7 @@ export const useStyles = createStyleHook((colors) => ({
         paddingBottom: TAB_BAR_OVERLAP + CARD_GAP,
         pointerEvents: 'box-none',
     },
-    raised: { borderRadius: CARD_RADIUS, boxShadow: `0 2px 10px ${colors.shadow}` },
+    raised: { borderRadius: CARD_RADIUS, boxShadow: colors.mapControlShadow },
     controlRow: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -51,7 +51,7 @@ export const useStyles = createStyleHook((colors) => ({
         borderTopLeftRadius: SHEET_RADIUS,
         borderTopRightRadius: SHEET_RADIUS,
         backgroundColor: colors.surface,
-        boxShadow: `0 -2px 12px ${colors.shadow}`,
+        boxShadow: colors.mapControlShadow,
     },
     sheetHandle: { width: 36, backgroundColor: colors.divider },
     sheetContent: {

@@ -12,6 +12,7 @@ import { useFindNearbySpotsQuery } from '../../../store/map.store';
 
 /** The query covers the circle around the viewport, which has about twice its area. */
 const QUERY_COUNT = 2 * MAX_NEARBY_SPOT_COUNT;
+const MAX_RADIUS_M = 100_000;
 
 export type NearbyFilter = PlaceKind | 'all' | 'off';
 
@@ -27,7 +28,7 @@ export interface NearbySpots {
 
 export function useNearbySpots(viewport: MapViewport | null, places: Place[]): NearbySpots {
     const [filter, setFilter] = useState<NearbyFilter>('off');
-    const area = filter !== 'off' && viewport ? findNearbyArea(viewport) : null;
+    const area = filter !== 'off' && viewport ? findNearbyArea(viewport, MAX_RADIUS_M) : null;
     const kinds = filter === 'all' || filter === 'off' ? undefined : [filter];
     const query = useFindNearbySpotsQuery(
         area ? { ...area, kinds, maxCount: QUERY_COUNT } : skipToken,
