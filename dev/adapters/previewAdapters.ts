@@ -81,6 +81,7 @@ export function createPreviewAdapters(device: Device): Adapters {
         getFirstWeekday: () => 1,
         haptics: { playSelection: doNothing, playSuccess: doNothing, playError: doNothing },
         mediaPicker: createPreviewMediaPicker(device),
+        policyRequests: { subscribe: () => doNothing },
         hideSplashScreen: doNothing,
         interceptBackButton: () => doNothing,
         locationProvider: {

@@ -37,7 +37,7 @@ describe('the demo journal', () => {
         const places = await context.journal.read(listPlaceSummaries);
 
         expect(places.filter((place) => !place.reached).map((place) => place.name)).toEqual([
-            'Watzmann-Mittelspitze',
+            'Watzmann',
             'Alpspitze',
         ]);
     });

@@ -4,6 +4,7 @@ import { INSIGHTS_SCENARIOS } from './insights';
 import { JOURNAL_SCENARIOS } from './journal';
 import { MAP_SCENARIOS } from './map';
 import { MEDIA_SCENARIOS } from './media';
+import { PRIVACY_SCENARIOS } from './privacy';
 import type { Scenario } from './scenario';
 
 export const SCENARIOS: Record<string, Scenario | undefined> = {
@@ -11,6 +12,7 @@ export const SCENARIOS: Record<string, Scenario | undefined> = {
     ...JOURNAL_SCENARIOS,
     ...MAP_SCENARIOS,
     ...MEDIA_SCENARIOS,
+    ...PRIVACY_SCENARIOS,
     ...GAZETTEER_SCENARIOS,
     ...HEALTH_SCENARIOS,
 };

@@ -3,6 +3,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
+import { AboutScreen } from '../components/About/AboutScreen';
+import { LicensesScreen } from '../components/About/LicensesScreen';
 import { HealthImportScreen } from '../components/HealthImport/HealthImportScreen';
 import { HikeDetailScreen } from '../components/HikeDetail/HikeDetailScreen';
 import { HikeEditorScreen } from '../components/HikeEditor/HikeEditorScreen';
@@ -17,6 +19,8 @@ import { PlaceEditorScreen } from '../components/Places/PlaceEditorScreen';
 import { MaxHeartRateScreen } from '../components/Route/MaxHeartRateScreen';
 import { RouteMapScreen } from '../components/Route/RouteMapScreen';
 import { PlaceReviewScreen } from '../components/Suggestions/PlaceReviewScreen';
+import { EraseScreen } from '../components/Privacy/EraseScreen';
+import { PrivacyScreen } from '../components/Privacy/PrivacyScreen';
 import { useColors } from '../providers/ThemeProvider';
 import { buildNavigationTheme } from '../theme/libraryThemes';
 import { Tabs } from './Tabs';
@@ -51,6 +55,10 @@ export function RootNavigator(): ReactElement {
                     <Stack.Screen name="PlaceReview" component={PlaceReviewScreen} />
                     <Stack.Screen name="GpxImport" component={GpxImportScreen} />
                     <Stack.Screen name="HealthImport" component={HealthImportScreen} />
+                    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+                    <Stack.Screen name="Erase" component={EraseScreen} />
+                    <Stack.Screen name="About" component={AboutScreen} />
+                    <Stack.Screen name="Licenses" component={LicensesScreen} />
                 </Stack.Navigator>
             </BottomSheetModalProvider>
         </NavigationContainer>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { HikeListScreen } from '../components/HikeList/HikeListScreen';
 import { MapScreen } from '../components/Map/Tab/MapScreen';
 import { PlaceListScreen } from '../components/Places/PlaceListScreen';
+import { usePolicyRequests } from '../components/Privacy/usePolicyRequests';
 import { SettingsScreen } from '../components/Settings/SettingsScreen';
 import { StatsScreen } from '../components/Stats/StatsScreen';
 import { TabBar } from './TabBar';
@@ -12,6 +13,7 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function Tabs(): ReactElement {
+    usePolicyRequests();
     return (
         <Tab.Navigator
             tabBar={(props) => <TabBar {...props} />}

@@ -28,6 +28,10 @@ export type RootStackParamList = {
     PlaceReview: { hikeIds?: string[] };
     GpxImport: { hikeId?: string };
     HealthImport: { hikeId?: string };
+    Privacy: undefined;
+    Erase: undefined;
+    About: undefined;
+    Licenses: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

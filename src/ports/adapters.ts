@@ -15,7 +15,7 @@ import type { LocationProvider } from './locationProvider';
 import type { MapViewProps } from './mapView';
 import type { MediaPicker } from './mediaPicker';
 import type { PlaceIndex } from './placeIndex';
-import type { DocumentInbox, SystemBackup } from './privacy';
+import type { DocumentInbox, PolicyRequests, SystemBackup } from './privacy';
 import type { ThumbnailRenderer } from './thumbnailRenderer';
 import type { VideoPlayerProps } from './videoPlayer';
 
@@ -45,6 +45,7 @@ export interface Adapters extends ServiceAdapters {
     getFirstWeekday: () => Weekday;
     haptics: Haptics;
     mediaPicker: MediaPicker;
+    policyRequests: PolicyRequests;
     hideSplashScreen: () => void;
     /** Sends Android's back button to `onPress` until the returned function is called. */
     interceptBackButton: (onPress: () => void) => () => void;

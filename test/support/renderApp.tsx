@@ -31,6 +31,7 @@ function createTestAdapters(context: TestContext): Adapters {
         getFirstWeekday: () => 1,
         haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
         mediaPicker: { pickMedia: jest.fn(async () => ({ files: [], unsupportedNames: [] })) },
+        policyRequests: { subscribe: () => () => undefined },
         hideSplashScreen: jest.fn(),
         interceptBackButton: jest.fn(() => () => undefined),
         locationProvider: { requestLocation: jest.fn(async () => ({ status: 'denied' })) },

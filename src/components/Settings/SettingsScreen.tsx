@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { AboutRow } from '../About/AboutRow';
 import { RowGroup } from '../Common/Card';
 import { TabHeader } from '../Common/Header';
 import { GroupHeading } from '../Common/Heading';
@@ -8,6 +9,7 @@ import { ListRow } from '../Common/ListRow';
 import { Screen, ScrollContent } from '../Common/Screen';
 import { OnlineMapRow } from '../Map/OnlineMapRow';
 import { MaxHeartRateRow } from '../Route/MaxHeartRateRow';
+import { PrivacyBanner } from '../Privacy/PrivacyBanner';
 import { UnitsRow } from './UnitsRow';
 
 export function SettingsScreen(): ReactElement {
@@ -15,6 +17,7 @@ export function SettingsScreen(): ReactElement {
     return (
         <Screen header={<TabHeader title="Settings" />}>
             <ScrollContent>
+                <PrivacyBanner />
                 <GroupHeading title="Display" />
                 <RowGroup>
                     <UnitsRow />
@@ -33,6 +36,10 @@ export function SettingsScreen(): ReactElement {
                         title="Add photos to many hikes"
                         onPress={() => navigation.navigate('MediaBatch')}
                     />
+                </RowGroup>
+                <GroupHeading title="About" />
+                <RowGroup>
+                    <AboutRow />
                 </RowGroup>
             </ScrollContent>
         </Screen>
