@@ -1,5 +1,6 @@
 import type { ServiceContext } from './context';
 import { finishErase } from './privacy.service';
+import { finishRestore } from './restore.service';
 import { deleteTemporaryFiles } from './temporaryFiles';
 
 /** Runs before the first screen. Its cost must not depend on the size of the journal. */
@@ -8,5 +9,6 @@ export async function startJournal(context: ServiceContext): Promise<void> {
     await Promise.allSettled([finishErase(context), context.documentInbox.deleteCopies()]);
     await deleteTemporaryFiles(context);
     await context.journal.read(async () => undefined);
+    await finishRestore(context);
     await context.systemBackup.excludeAppData();
 }

@@ -13,9 +13,6 @@ import {
 export async function switchToStagedJournal(fileStore: FileStore): Promise<void> {
     const rootUri = fileStore.documentDirectoryUri;
     const stagedUri = rootUri + STAGING_DIRECTORY + JOURNAL_DIRECTORY;
-    if ((await fileStore.getFileSize(stagedUri + JOURNAL_FILE_NAME)) === null) {
-        throw new Error(`No staged journal exists at ${stagedUri}.`);
-    }
     await fileStore.createDirectory(rootUri + JOURNAL_DIRECTORY);
     await fileStore.moveEntry(rootUri + JOURNAL_DIRECTORY, rootUri + PREVIOUS_JOURNAL_DIRECTORY);
     await fileStore.moveEntry(stagedUri, rootUri + JOURNAL_DIRECTORY);

@@ -1,4 +1,4 @@
-import { createWriteStream, readdirSync, statSync } from 'node:fs';
+import { createReadStream, createWriteStream, readdirSync, statSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
@@ -35,15 +35,22 @@ async function* verifyChecksum(content: Readable, entry: Entry): AsyncGenerator<
     }
 }
 
+/** Opens each file only when its turn comes. `addFile` would start a `stat` of all at once. */
 function addSource(writer: ZipFile, sourcePath: string): void {
-    if (statSync(sourcePath).isFile()) {
-        writer.addFile(sourcePath, path.basename(sourcePath), ENTRY_OPTIONS);
-        return;
-    }
-    for (const entry of readdirSync(sourcePath, { recursive: true, withFileTypes: true })) {
-        const filePath = path.join(entry.parentPath, entry.name);
-        if (entry.isFile()) {
-            writer.addFile(filePath, path.relative(sourcePath, filePath), ENTRY_OPTIONS);
+    const isFile = statSync(sourcePath).isFile();
+    const directory = isFile ? path.dirname(sourcePath) : sourcePath;
+    const entryPaths = isFile
+        ? [path.basename(sourcePath)]
+        : readdirSync(sourcePath, { recursive: true, encoding: 'utf8' });
+    for (const entryPath of entryPaths) {
+        if (statSync(path.join(directory, entryPath)).isFile()) {
+            writer.addReadStreamLazy(entryPath, ENTRY_OPTIONS, (passStream) => {
+                const content = createReadStream(path.join(directory, entryPath));
+                passStream(
+                    null,
+                    content.on('error', (error) => writer.emit('error', error)),
+                );
+            });
         }
     }
 }
