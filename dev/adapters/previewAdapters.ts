@@ -9,6 +9,7 @@ import { createPreviewHealthSource } from '../health/previewHealthSource';
 import { chooseFiles, downloadFile } from './browserFiles';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewDialogs } from './previewDialogs';
+import { createPreviewDirectoryPicker } from './previewDirectoryPicker';
 import { createPreviewMediaPicker, createPreviewThumbnailRenderer } from './previewMedia';
 
 /** Garmisch-Partenkirchen, near several of the demo hikes. */
@@ -76,6 +77,10 @@ export function createPreviewAdapters(device: Device): Adapters {
         computeSha256,
         generateId: () => crypto.randomUUID(),
         dialogs: previewDialogs,
+        directoryPicker: createPreviewDirectoryPicker(
+            createRemoteFileStore(device),
+            `${device.rootUri}external/saved/`,
+        ),
         filePicker: { pickFiles: ({ allowsMultiple }) => chooseFiles(device, { allowsMultiple }) },
         fileSharer: { shareFile: downloadFile },
         getFirstWeekday: () => 1,

@@ -1,3 +1,4 @@
+import { BACKUP_SCENARIOS } from './backup';
 import { GAZETTEER_SCENARIOS } from './gazetteer';
 import { HEALTH_SCENARIOS } from './health';
 import { INSIGHTS_SCENARIOS } from './insights';
@@ -10,6 +11,7 @@ import type { Scenario } from './scenario';
 export const SCENARIOS: Record<string, Scenario | undefined> = {
     ...INSIGHTS_SCENARIOS,
     ...JOURNAL_SCENARIOS,
+    ...BACKUP_SCENARIOS,
     ...MAP_SCENARIOS,
     ...MEDIA_SCENARIOS,
     ...PRIVACY_SCENARIOS,

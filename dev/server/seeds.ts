@@ -11,6 +11,7 @@ import { listPlaceSummaries, updatePlace } from '../../src/storage/place.reposit
 import { seedDemoJournal } from '../demo/seedDemoJournal';
 import { seedLargeJournal } from '../demo/seedLargeJournal';
 import { seedManyPhotos } from '../demo/seedManyPhotos';
+import { seedOverdueBackup } from '../demo/seedOverdueBackup';
 
 const LONG_TITLE_SUFFIX =
     ' by the long north-east ridge, over three false summits, in fog and sleet, and back down through the old larch forest';
@@ -47,6 +48,7 @@ export const SEEDS = {
     empty: async () => undefined,
     demo: seedDemoJournal,
     large: (context) => seedLargeJournal(context, 2000),
+    backupOverdue: seedOverdueBackup,
     longTitles: seedLongTitles,
     manyPhotos: seedManyPhotos,
     missingMedia: seedMissingMedia,

@@ -9,6 +9,7 @@ import { createArchiver } from './archiver';
 import { databaseDriver } from './databaseDriver';
 import { DateTimePicker } from './DateTimePicker';
 import { dialogs } from './dialogs';
+import { directoryPicker } from './directoryPicker';
 import { filePicker } from './filePicker';
 import { createFileStore } from './fileStore';
 import { getFirstWeekday } from './firstWeekday';
@@ -46,6 +47,7 @@ export function createNativeAdapters(): Adapters {
         keyValueStore: AsyncStorage,
         generateId: randomUUID,
         dialogs,
+        directoryPicker,
         filePicker,
         fileSharer: { shareFile: (fileUri, mimeType) => shareAsync(fileUri, { mimeType }) },
         getFirstWeekday,

@@ -5,6 +5,10 @@ import { useMemo, type ReactElement } from 'react';
 
 import { AboutScreen } from '../components/About/AboutScreen';
 import { LicensesScreen } from '../components/About/LicensesScreen';
+import { BackupScreen } from '../components/Backup/BackupScreen';
+import { CsvExportScreen } from '../components/Backup/CsvExportScreen';
+import { GpxExportScreen } from '../components/Backup/GpxExportScreen';
+import { RestoreScreen } from '../components/Backup/RestoreScreen';
 import { HealthImportScreen } from '../components/HealthImport/HealthImportScreen';
 import { HikeDetailScreen } from '../components/HikeDetail/HikeDetailScreen';
 import { HikeEditorScreen } from '../components/HikeEditor/HikeEditorScreen';
@@ -59,6 +63,10 @@ export function RootNavigator(): ReactElement {
                     <Stack.Screen name="Erase" component={EraseScreen} />
                     <Stack.Screen name="About" component={AboutScreen} />
                     <Stack.Screen name="Licenses" component={LicensesScreen} />
+                    <Stack.Screen name="Backup" component={BackupScreen} />
+                    <Stack.Screen name="Restore" component={RestoreScreen} />
+                    <Stack.Screen name="GpxExport" component={GpxExportScreen} />
+                    <Stack.Screen name="CsvExport" component={CsvExportScreen} />
                 </Stack.Navigator>
             </BottomSheetModalProvider>
         </NavigationContainer>

@@ -26,6 +26,10 @@ export type RootStackParamList = {
     MediaBatch: undefined;
     /** Without `hikeIds` it reviews the whole journal. */
     PlaceReview: { hikeIds?: string[] };
+    Backup: undefined;
+    Restore: undefined;
+    GpxExport: { hikeId?: string };
+    CsvExport: undefined;
     GpxImport: { hikeId?: string };
     HealthImport: { hikeId?: string };
     Privacy: undefined;

@@ -5,6 +5,7 @@ import type { Archiver } from './archiver';
 import type { DatabaseDriver } from './database';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { Dialogs } from './dialogs';
+import type { DirectoryPicker } from './directoryPicker';
 import type { FilePicker } from './filePicker';
 import type { FileSharer } from './fileSharer';
 import type { FileStore } from './fileStore';
@@ -39,6 +40,7 @@ export interface ServiceAdapters {
 export interface Adapters extends ServiceAdapters {
     platform: 'ios' | 'android';
     dialogs: Dialogs;
+    directoryPicker: DirectoryPicker;
     filePicker: FilePicker;
     fileSharer: FileSharer;
     /** Returns the day on which the locale's week starts. */

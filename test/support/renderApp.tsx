@@ -5,6 +5,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import { OfflineMap } from '../../src/components/Map/Offline/OfflineMap';
 import type { Adapters } from '../../src/ports/adapters';
+import { getSavedDirectoryUri } from './backup/archives';
+import { openFileStoreDirectory } from './fileStoreDirectory';
 import { createTestContext, type TestContext } from './testContext';
 
 const PHONE_METRICS = {
@@ -26,6 +28,11 @@ function createTestAdapters(context: TestContext): Adapters {
         ...context,
         platform: 'ios',
         dialogs: { requestConfirmation: jest.fn(async () => true) },
+        directoryPicker: {
+            pickDirectory: jest.fn(() =>
+                openFileStoreDirectory(context.fileStore, getSavedDirectoryUri(context)),
+            ),
+        },
         filePicker: { pickFiles: jest.fn(async () => []) },
         fileSharer: { shareFile: jest.fn(async () => undefined) },
         getFirstWeekday: () => 1,

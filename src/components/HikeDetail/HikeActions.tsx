@@ -5,10 +5,14 @@ import type { HikeOverview } from '../../domain/hike';
 import { useAdapters } from '../../providers/AdaptersContext';
 import { useDeleteHikeMutation } from '../../store/hike.store';
 import { IconButton } from '../Common/IconButton';
-import { MenuButton } from '../Common/MenuButton';
+import { MenuButton, type MenuAction } from '../Common/MenuButton';
 import { useToast } from '../Common/Toast';
 
-export function HikeActions({ overview: { hike } }: { overview: HikeOverview }): ReactElement {
+export function HikeActions({
+    overview: { hike, outline },
+}: {
+    overview: HikeOverview;
+}): ReactElement {
     const navigation = useNavigation();
     const { dialogs } = useAdapters();
     const toast = useToast();
@@ -33,6 +37,12 @@ export function HikeActions({ overview: { hike } }: { overview: HikeOverview }):
         }
     }
 
+    const exportAction: MenuAction = {
+        title: 'Export as GPX',
+        icon: 'map-marker-path',
+        onPress: () => navigation.navigate('GpxExport', { hikeId: hike.id }),
+    };
+
     return (
         <>
             <IconButton
@@ -44,6 +54,7 @@ export function HikeActions({ overview: { hike } }: { overview: HikeOverview }):
                 accessibilityLabel="More actions"
                 title={hike.title}
                 actions={[
+                    ...(outline ? [exportAction] : []),
                     {
                         title: 'Delete hike',
                         icon: 'trash-can-outline',

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { AppText } from '../Common/AppText';
 import { Button } from '../Common/Button';
+import { RowGroup } from '../Common/Card';
 import { Icon } from '../Common/Icon';
+import { ListRow } from '../Common/ListRow';
 import { MessageCard } from '../Common/MessageCard';
 import { ScrollContent } from '../Common/Screen';
 import { useStyles } from './style';
@@ -35,6 +37,14 @@ export function EmptyJournal(): ReactElement {
                     onPress={() => navigation.navigate('GpxImport', {})}
                 />
             </MessageCard>
+            <RowGroup>
+                <ListRow
+                    icon="backup-restore"
+                    title="Restore a backup"
+                    subtitle="New phone? Bring your journal with you"
+                    onPress={() => navigation.navigate('Restore')}
+                />
+            </RowGroup>
             <View style={styles.privacyNote}>
                 <Icon name="lock-outline" size={16} color="textSecondary" />
                 <AppText variant="caption" color="textSecondary" style={styles.shrinkingText}>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { formatMonth } from '../../domain/formatDate';
 import type { HikeOverview } from '../../domain/hike';
 import { useListHikesInfiniteQuery } from '../../store/hike.store';
+import { BackupReminder } from '../Backup/BackupReminder';
 import { Button } from '../Common/Button';
 import { GroupHeading } from '../Common/Heading';
 import { useLayoutStyles } from '../Common/layout.style';
@@ -72,6 +73,7 @@ export function HikeList(): ReactElement {
                         onChangeText={setSearchText}
                     />
                     {searchText === '' && <AddHikeButtons />}
+                    {searchText === '' && <BackupReminder />}
                 </View>
             }
             ListFooterComponent={

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AboutRow } from '../About/AboutRow';
+import { BackupRow } from '../Backup/BackupRow';
 import { RowGroup } from '../Common/Card';
 import { TabHeader } from '../Common/Header';
 import { GroupHeading } from '../Common/Heading';
@@ -26,6 +27,12 @@ export function SettingsScreen(): ReactElement {
                 </RowGroup>
                 <GroupHeading title="Your data" />
                 <RowGroup>
+                    <BackupRow />
+                    <ListRow
+                        icon="backup-restore"
+                        title="Restore from archive"
+                        onPress={() => navigation.navigate('Restore')}
+                    />
                     <ListRow
                         icon="file-import-outline"
                         title="Import GPX files"
@@ -35,6 +42,16 @@ export function SettingsScreen(): ReactElement {
                         icon="image-multiple-outline"
                         title="Add photos to many hikes"
                         onPress={() => navigation.navigate('MediaBatch')}
+                    />
+                    <ListRow
+                        icon="map-marker-path"
+                        title="Export as GPX"
+                        onPress={() => navigation.navigate('GpxExport', {})}
+                    />
+                    <ListRow
+                        icon="table"
+                        title="Export CSV summary"
+                        onPress={() => navigation.navigate('CsvExport')}
                     />
                 </RowGroup>
                 <GroupHeading title="About" />

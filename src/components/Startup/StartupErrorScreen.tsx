@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { RestorePanel } from '../Backup/RestorePanel';
+import { Button } from '../Common/Button';
 import { TabHeader } from '../Common/Header';
 import { ErrorCard } from '../Common/MessageCard';
 import { Screen, ScrollContent } from '../Common/Screen';
@@ -13,7 +15,22 @@ export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps):
     return (
         <Screen header={<TabHeader title="Ridgebook" />}>
             <ScrollContent>
-                <ErrorCard title="Your journal can’t be opened" error={error} onRetry={onRetry} />
+                <RestorePanel
+                    onRestored={onRetry}
+                    renderOffer={(chooseArchive) => (
+                        <ErrorCard
+                            title="Your journal can’t be opened"
+                            error={error}
+                            onRetry={onRetry}
+                        >
+                            <Button
+                                label="Restore a backup"
+                                variant="tonal"
+                                onPress={chooseArchive}
+                            />
+                        </ErrorCard>
+                    )}
+                />
             </ScrollContent>
         </Screen>
     );
