@@ -61,8 +61,8 @@ export const useLayoutStyles = createStyleHook((colors) => ({
     firstListCell: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
     lastListCell: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
     listHeading: { paddingTop: 16, paddingBottom: 8 },
-    statRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: CARD_GAP },
-    stat: { flexGrow: 1, minWidth: '30%' },
+    statRow: { flexDirection: 'row', flexWrap: 'wrap', rowGap: CARD_GAP, marginRight: -8 },
+    stat: { minWidth: '33.3%', maxWidth: '100%', paddingRight: 8 },
     // A nested text's own line height would clip the larger numeral beside it.
     statUnit: { lineHeight: undefined },
     placeBadge: { alignItems: 'center', justifyContent: 'center', borderRadius: 10 },

@@ -27,11 +27,13 @@ const HEADER_FADE_RANGE = [130, 190];
 interface CoverPageProps extends PropsWithChildren {
     title: string;
     cover: ReactNode;
+    /** A photo can be of any colour, so it gets a scrim and a light status bar. */
+    isPhotoCover: boolean;
     actions: ReactNode;
 }
 
 /** A page that scrolls over a cover, under a header that turns solid once the cover has gone. */
-export function CoverPage({ title, cover, actions, children }: CoverPageProps): ReactElement {
+export function CoverPage({ title, cover, isPhotoCover, actions, children }: CoverPageProps): ReactElement {
     const styles = useStyles();
     const layoutStyles = useLayoutStyles();
     const insets = useSafeAreaInsets();
@@ -64,9 +66,9 @@ export function CoverPage({ title, cover, actions, children }: CoverPageProps): 
 
     return (
         <View style={layoutStyles.screen}>
-            {isFocused && !isHeaderSolid && <StatusBar style="light" />}
+            {isPhotoCover && isFocused && !isHeaderSolid && <StatusBar style="light" />}
             <View style={[styles.header, { paddingTop: insets.top }]}>
-                <StatusBarScrim height={insets.top + 24} />
+                {isPhotoCover && <StatusBarScrim height={insets.top + 24} />}
                 <Animated.View
                     style={[
                         styles.headerBackground,

@@ -6,5 +6,5 @@ export const useStyles = createStyleHook(() => ({
     noMatch: { paddingTop: CARD_GAP },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
     titleText: { flex: 1 },
-    visitCount: { minWidth: 44 },
+    visitCount: { minWidth: '22%' },
 }));
