@@ -7,7 +7,9 @@ import { SCHEMA_VERSION } from './storage/migrations';
 
 test('a newer journal gets an explanation instead of the tabs', async () => {
     const context = createTestContext();
-    await context.journal.write((sql) => sql.execute(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`));
+    await context.journal.write((sql) =>
+        sql.execute(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`),
+    );
 
     await renderApp(context);
 
@@ -50,5 +52,7 @@ test('a confirmed deletion removes the hike from the list', async () => {
     await pressButton('Delete hike');
 
     expect(await screen.findByText('No hikes yet')).toBeOnTheScreen();
-    expect(adapters.dialogs.requestConfirmation).toHaveBeenCalledWith(expect.objectContaining({ message: expect.stringContaining('Ridge loop') }));
+    expect(adapters.dialogs.requestConfirmation).toHaveBeenCalledWith(
+        expect.objectContaining({ message: expect.stringContaining('Ridge loop') }),
+    );
 });

@@ -32,10 +32,22 @@
                 outline: none;
             }
             /* Draws react-native-web's switch as a phone does. */
-            div:has(> input[role='switch']) { width: 46px !important; height: 26px !important; }
-            div:has(> input[role='switch']) > div:first-child { height: 100%; border-radius: 13px !important; }
-            div:has(> input[role='switch']) > div:nth-child(2) { background: #fff !important; left: 3px !important; margin: 0 !important; }
-            div:has(> input[role='switch']:checked) > div:nth-child(2) { left: 23px !important; }
+            div:has(> input[role='switch']) {
+                width: 46px !important;
+                height: 26px !important;
+            }
+            div:has(> input[role='switch']) > div:first-child {
+                height: 100%;
+                border-radius: 13px !important;
+            }
+            div:has(> input[role='switch']) > div:nth-child(2) {
+                background: #fff !important;
+                left: 3px !important;
+                margin: 0 !important;
+            }
+            div:has(> input[role='switch']:checked) > div:nth-child(2) {
+                left: 23px !important;
+            }
             @media (min-width: 500px) {
                 body {
                     width: 390px;

@@ -1,4 +1,11 @@
-import { formatAltitude, formatByteCount, formatDistance, formatDuration, formatQuantity, getPaceQuantity } from './format';
+import {
+    formatAltitude,
+    formatByteCount,
+    formatDistance,
+    formatDuration,
+    formatQuantity,
+    getPaceQuantity,
+} from './format';
 
 test.each([
     [18_240, 'metric', '18.2 km'],

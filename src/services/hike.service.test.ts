@@ -16,12 +16,22 @@ test.each([
 
     await editHike(context, { hikeId: hike.id, changes });
 
-    expect((await getHikeOverview(context, hike.id)).hike).toEqual({ ...hike, ...changes, edited, updatedAt: expect.any(String) });
+    expect((await getHikeOverview(context, hike.id)).hike).toEqual({
+        ...hike,
+        ...changes,
+        edited,
+        updatedAt: expect.any(String),
+    });
 });
 
 test('a hike whose place link fails is not stored', async () => {
     const context = createTestContext();
-    const changes = { title: 'Ridge loop', startAt: '2025-05-01T08:00:00.000Z', durationSec: 60, placeLinks: [{ placeId: 'missing', reached: true }] };
+    const changes = {
+        title: 'Ridge loop',
+        startAt: '2025-05-01T08:00:00.000Z',
+        durationSec: 60,
+        placeLinks: [{ placeId: 'missing', reached: true }],
+    };
 
     await expect(createHike(context, changes)).rejects.toThrow('FOREIGN KEY');
 

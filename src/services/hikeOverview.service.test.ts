@@ -39,7 +39,11 @@ describe('search', () => {
         await addHike(context, { title: 'track_01' });
         await addHike(context, { title: `St Mary's "Loop"` });
         await addHike(context, { title: 'Όλυμπος' });
-        await linkPlace(context, await addHike(context, { title: 'Norway' }), await addPlace(context, { name: 'Galdhøpiggen' }));
+        await linkPlace(
+            context,
+            await addHike(context, { title: 'Norway' }),
+            await addPlace(context, { name: 'Galdhøpiggen' }),
+        );
     });
 
     test.each([

@@ -16,7 +16,7 @@ import type { ServiceContext } from './context';
 
 export interface SpotSearch {
     text: string;
-    center: Coordinate;
+    center?: Coordinate;
 }
 
 export function findLatestHikeBounds({ journal }: ServiceContext): Promise<Bounds | null> {

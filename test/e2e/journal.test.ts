@@ -38,7 +38,9 @@ test('scrolling the demo journal loads its later pages', async () => {
 describeWithSamples('a real track', () => {
     test('is imported, annotated, linked to its summit and kept across a reload', async () => {
         const page = await browser.openPage({ scenario: 'empty' });
-        await chooseFiles(page, [getSamplePath('gpx', 'ziegspitz.gpx')], () => pressButton(page, 'Import GPX files'));
+        await chooseFiles(page, [getSamplePath('gpx', 'ziegspitz.gpx')], () =>
+            pressButton(page, 'Import GPX files'),
+        );
         await pressButton(page, /^Import 1 hike/);
         await pressButton(page, 'Edit');
         await getField(page, 'Notes').fill('Chamois on the ridge');

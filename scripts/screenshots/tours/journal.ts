@@ -37,6 +37,8 @@ export const TOURS: ScreenshotTour[] = [
             await pressButton(page, 'Done');
             await pressButton(page, /Add or remove places|Link places/);
             await capture('editor-place-picker');
+            await getField(page, 'Search places').fill('hoher');
+            await capture('editor-place-search');
             await pressButton(page, 'Done');
             await capture('editor-places');
         },

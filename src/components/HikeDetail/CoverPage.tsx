@@ -33,7 +33,13 @@ interface CoverPageProps extends PropsWithChildren {
 }
 
 /** A page that scrolls over a cover, under a header that turns solid once the cover has gone. */
-export function CoverPage({ title, cover, isPhotoCover, actions, children }: CoverPageProps): ReactElement {
+export function CoverPage({
+    title,
+    cover,
+    isPhotoCover,
+    actions,
+    children,
+}: CoverPageProps): ReactElement {
     const styles = useStyles();
     const layoutStyles = useLayoutStyles();
     const insets = useSafeAreaInsets();

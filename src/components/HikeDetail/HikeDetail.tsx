@@ -17,6 +17,7 @@ export function HikeDetail({ overview }: { overview: HikeOverview }): ReactEleme
         <CoverPage
             title={hike.title}
             cover={<CoverButton overview={overview} />}
+            isPhotoCover={overview.cover !== null}
             actions={<HikeActions overview={overview} />}
         >
             <HikeSummaryCard hike={hike} />

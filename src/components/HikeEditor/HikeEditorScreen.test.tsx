@@ -7,7 +7,11 @@ import { createTestContext } from '../../../test/support/testContext';
 import { getHikeOverview, getJournalTotals } from '../../services/hikeOverview.service';
 
 async function openEditor(context, overrides = {}) {
-    const hike = await addHike(context, { source: 'gpx', distanceM: 18_243.7, durationSec: 36_617 });
+    const hike = await addHike(context, {
+        source: 'gpx',
+        distanceM: 18_243.7,
+        durationSec: 36_617,
+    });
     const app = await renderApp(context, overrides);
     await pressButton(/Ridge loop/);
     await pressButton('Edit');
@@ -28,14 +32,24 @@ test('saving a note in imperial units leaves every figure unchanged', async () =
     await fillField('Notes', 'Windy');
     await saveHike();
 
-    expect((await readOverview()).hike).toEqual({ ...hike, notes: 'Windy', updatedAt: expect.any(String) });
+    expect((await readOverview()).hike).toEqual({
+        ...hike,
+        notes: 'Windy',
+        updatedAt: expect.any(String),
+    });
 });
 
 test('a picked date becomes the start', async () => {
     const { readOverview } = await openEditor(createTestContext());
 
     await pressButton(/^Start date/);
-    await act(async () => fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date('2024-02-29T08:00:00Z')));
+    await act(async () =>
+        fireEvent(
+            screen.getByTestId('date-time-picker'),
+            'confirm',
+            new Date('2024-02-29T08:00:00Z'),
+        ),
+    );
     await saveHike();
 
     expect((await readOverview()).hike.startAt).toBe('2024-02-29T08:00:00.000Z');
@@ -75,7 +89,9 @@ test('declining to discard keeps the editor and its input', async () => {
     await fillField('Notes', 'Windy');
     await pressButton('Cancel');
 
-    expect(requestConfirmation).toHaveBeenCalledWith(expect.objectContaining({ title: 'Discard changes?' }));
+    expect(requestConfirmation).toHaveBeenCalledWith(
+        expect.objectContaining({ title: 'Discard changes?' }),
+    );
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Windy');
 });
 
@@ -96,7 +112,9 @@ test('a linked place can be saved as not reached', async () => {
     await pressButton('Link places');
     fireEvent.press(await screen.findByRole('checkbox', { name: /North Peak/ }));
     await pressButton('Done');
-    await act(async () => fireEvent(screen.getByLabelText('Reached North Peak'), 'valueChange', false));
+    await act(async () =>
+        fireEvent(screen.getByLabelText('Reached North Peak'), 'valueChange', false),
+    );
     await saveHike();
 
     expect((await readOverview()).places).toEqual([{ ...place, reached: false }]);
@@ -114,7 +132,9 @@ test('a place created in the editor is linked as reached', async () => {
     await screen.findByLabelText('Reached South Peak');
     await saveHike();
 
-    expect((await readOverview()).places).toMatchObject([{ name: 'South Peak', kind: 'summit', lat: 47.5, lon: 11.25, altM: 2410, reached: true }]);
+    expect((await readOverview()).places).toMatchObject([
+        { name: 'South Peak', kind: 'summit', lat: 47.5, lon: 11.25, altM: 2410, reached: true },
+    ]);
 });
 
 test('a gazetteer match chosen in the editor is saved and linked', async () => {
@@ -127,7 +147,9 @@ test('a gazetteer match chosen in the editor is saved and linked', async () => {
     await pressButton('Done');
     await saveHike();
 
-    expect((await readOverview()).places).toMatchObject([{ name: 'Hoher Ziegspitz', reached: true }]);
+    expect((await readOverview()).places).toMatchObject([
+        { name: 'Hoher Ziegspitz', reached: true },
+    ]);
 });
 
 test('the unit setting applies to the inputs', async () => {

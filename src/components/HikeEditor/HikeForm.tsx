@@ -97,6 +97,7 @@ export function HikeForm({ overview, focus, saveChanges, onSaved }: HikeFormProp
                     name="placeLinks"
                     render={({ field }) => (
                         <PlaceLinksField
+                            routeStart={overview?.outline?.segments[0][0]}
                             links={field.value}
                             onChange={field.onChange}
                             isInitiallyPicking={focus === 'places'}

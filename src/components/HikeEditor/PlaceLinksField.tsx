@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { Coordinate } from '../../domain/geo';
 import type { PlaceLink } from '../../domain/hike';
 import { formatKindAndAltitude } from '../../domain/placeGroups';
 import { useListPlacesQuery } from '../../store/place.store';
@@ -15,6 +16,7 @@ import { PlacePickerModal } from './PlacePickerModal';
 import { useStyles } from './style';
 
 interface PlaceLinksFieldProps {
+    routeStart?: Coordinate;
     links: PlaceLink[];
     onChange: (links: PlaceLink[]) => void;
     isInitiallyPicking: boolean;
@@ -22,6 +24,7 @@ interface PlaceLinksFieldProps {
 }
 
 export function PlaceLinksField({
+    routeStart,
     links,
     onChange,
     isInitiallyPicking,
@@ -83,6 +86,7 @@ export function PlaceLinksField({
             </RowGroup>
             {isPicking && (
                 <PlacePickerModal
+                    routeStart={routeStart}
                     selectedIds={links.map((link) => link.placeId)}
                     onToggle={toggleLink}
                     onClose={() => {

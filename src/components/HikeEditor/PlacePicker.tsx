@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { Coordinate } from '../../domain/geo';
 import { filterPlacesByName, formatKindAndAltitude } from '../../domain/placeGroups';
 import { useListPlacesQuery } from '../../store/place.store';
 import { useUnits } from '../../store/settings.store';
@@ -15,9 +16,11 @@ import { PlaceBadge } from '../Common/PlaceBadge';
 import { QueryPlaceholder } from '../Common/QueryPlaceholder';
 import { Screen } from '../Common/Screen';
 import { SearchField } from '../Common/SearchField';
+import { GazetteerMatches } from './GazetteerMatches';
 import { useStyles } from './style';
 
 interface PlacePickerProps {
+    routeStart?: Coordinate;
     selectedIds: string[];
     onToggle: (placeId: string) => void;
     onCreate: (name: string) => void;
@@ -25,6 +28,7 @@ interface PlacePickerProps {
 }
 
 export function PlacePicker({
+    routeStart,
     selectedIds,
     onToggle,
     onCreate,
@@ -62,7 +66,8 @@ export function PlacePicker({
                     <>
                         <View style={styles.pickerHeader}>
                             <SearchField
-                                placeholder="Search places"
+                                placeholder="Search summits, huts, lakes"
+                                accessibilityLabel="Search places"
                                 value={searchText}
                                 onChangeText={setSearchText}
                             />
@@ -88,6 +93,16 @@ export function PlacePicker({
                         </View>
                         {places.length > 0 && <GroupHeading isInList title="Your places" />}
                     </>
+                }
+                ListFooterComponent={
+                    query.data && (
+                        <GazetteerMatches
+                            searchText={typedName}
+                            routeStart={routeStart}
+                            savedPlaces={query.data}
+                            onSaved={onToggle}
+                        />
+                    )
                 }
                 renderItem={({ item: place, index }) => (
                     <ListCell isFirst={index === 0} isLast={index === places.length - 1}>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 
+import type { Coordinate } from '../../domain/geo';
 import type { PlaceDraft } from '../../domain/input/placeForm';
 import { useAdapters } from '../../providers/AdaptersContext';
 import { useCreatePlaceMutation } from '../../store/place.store';
@@ -9,6 +10,7 @@ import { PlaceForm } from '../Places/PlaceForm';
 import { PlacePicker } from './PlacePicker';
 
 interface PlacePickerModalProps {
+    routeStart?: Coordinate;
     selectedIds: string[];
     onToggle: (placeId: string) => void;
     onClose: () => void;
@@ -16,6 +18,7 @@ interface PlacePickerModalProps {
 
 /** Covers the hike editor, which keeps its input, to choose places or create one. */
 export function PlacePickerModal({
+    routeStart,
     selectedIds,
     onToggle,
     onClose,
@@ -50,6 +53,7 @@ export function PlacePickerModal({
                 />
             ) : (
                 <PlacePicker
+                    routeStart={routeStart}
                     selectedIds={selectedIds}
                     onToggle={onToggle}
                     onCreate={(name) => setDraft({ name })}

@@ -1,26 +1,19 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { HikeOverview } from '../../domain/hike';
 import type { Media } from '../../domain/media';
 import { useThumbnailUri } from '../../store/media.store';
 import { Ridgelines } from '../Common/Ridgelines';
 import { Thumbnail } from '../Media/Thumbnail';
-import { RouteThumbnail } from './RouteThumbnail';
-import { useStyles } from './style';
+import { RouteCover } from './RouteCover';
 
 interface HikeCoverProps {
     overview: HikeOverview;
 }
 
 function FallbackCover({ overview: { hike, outline } }: HikeCoverProps): ReactElement {
-    const styles = useStyles();
     if (outline) {
-        return (
-            <View testID="route-cover" style={styles.routeCover}>
-                <RouteThumbnail outline={outline} width={240} height={140} />
-            </View>
-        );
+        return <RouteCover outline={outline} />;
     }
     return <Ridgelines seed={new Date(hike.startAt).getUTCDate()} />;
 }

@@ -55,7 +55,10 @@ test('renaming a place leaves its coordinate and altitude unchanged', async () =
     await pressButton('Save place');
     await screen.findByText('Place saved');
 
-    expect((await getPlaceDetail(await app.stopApp(), summit.id)).place).toEqual({ ...summit, name: 'Nordgipfel' });
+    expect((await getPlaceDetail(await app.stopApp(), summit.id)).place).toEqual({
+        ...summit,
+        name: 'Nordgipfel',
+    });
 });
 
 test('deleting a place unlinks it and keeps the hike', async () => {

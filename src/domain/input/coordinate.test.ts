@@ -37,10 +37,13 @@ test.each([
 });
 
 test('a formatted coordinate round-trips', () => {
-    const createAngle = (limit) => fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).map((value) => value / 1e5);
+    const createAngle = (limit) =>
+        fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).map((value) => value / 1e5);
     fc.assert(
         fc.property(createAngle(90), createAngle(180), (lat, lon) => {
-            expect(parseCoordinateInput(formatCoordinate({ lat, lon }))).toEqual({ value: { lat, lon } });
+            expect(parseCoordinateInput(formatCoordinate({ lat, lon }))).toEqual({
+                value: { lat, lon },
+            });
         }),
     );
 });

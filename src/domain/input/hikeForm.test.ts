@@ -4,7 +4,12 @@ import { buildHike } from '../hike';
 import { createHikeFormSchema, getHikeFormValues } from './hikeForm';
 
 function parseNewHike(fields, units = 'metric') {
-    const values = { ...getHikeFormValues(null, units), title: 'Ridge loop', durationSec: { hours: '3', minutes: '' }, ...fields };
+    const values = {
+        ...getHikeFormValues(null, units),
+        title: 'Ridge loop',
+        durationSec: { hours: '3', minutes: '' },
+        ...fields,
+    };
     return createHikeFormSchema(units).safeParse(values);
 }
 
@@ -28,11 +33,16 @@ test.each([
     ['distanceM', '-1', 'from 0 to 500 km'],
     ['maxAltM', '9001', 'from -500 to 9,000 m'],
 ])('an invalid %s is reported at its field (case %#)', (fieldName, input, expectedMessage) => {
-    expect(parseNewHike({ [fieldName]: input }).error.issues).toMatchObject([{ path: [fieldName], message: expect.stringContaining(expectedMessage) }]);
+    expect(parseNewHike({ [fieldName]: input }).error.issues).toMatchObject([
+        { path: [fieldName], message: expect.stringContaining(expectedMessage) },
+    ]);
 });
 
 test('imperial input is converted to metric', () => {
-    expect(parseNewHike({ distanceM: '10', ascentM: '1,000' }, 'imperial').data).toMatchObject({ distanceM: 16_093.44, ascentM: 304.8 });
+    expect(parseNewHike({ distanceM: '10', ascentM: '1,000' }, 'imperial').data).toMatchObject({
+        distanceM: 16_093.44,
+        ascentM: 304.8,
+    });
 });
 
 test('a blank figure is null', () => {
@@ -47,10 +57,21 @@ test('editing the notes reports no other change, in either unit system', () => {
     });
     fc.assert(
         fc.property(figures, fc.constantFrom('metric', 'imperial'), (hikeFigures, units) => {
-            const hike = buildHike('id', { title: 'Ridge loop', startAt: '2025-05-01T04:31:17.000Z', source: 'gpx', ...hikeFigures });
-            const savedValues = getHikeFormValues({ hike, cover: null, outline: null, places: [] }, units);
+            const hike = buildHike('id', {
+                title: 'Ridge loop',
+                startAt: '2025-05-01T04:31:17.000Z',
+                source: 'gpx',
+                ...hikeFigures,
+            });
+            const savedValues = getHikeFormValues(
+                { hike, cover: null, outline: null, places: [] },
+                units,
+            );
 
-            const changes = createHikeFormSchema(units, savedValues).parse({ ...savedValues, notes: 'Windy' });
+            const changes = createHikeFormSchema(units, savedValues).parse({
+                ...savedValues,
+                notes: 'Windy',
+            });
 
             expect(changes).toEqual({ notes: 'Windy' });
         }),
