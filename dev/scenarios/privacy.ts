@@ -35,5 +35,5 @@ export const PRIVACY_SCENARIOS: Record<string, Scenario> = {
         }),
     },
     'privacy-erase-slow': { seed: 'empty', overrideAdapters: replaceMove(waitForever) },
-    'privacy-erase-error': { seed: 'empty', overrideAdapters: replaceMove(failWithIoError) },
+    'privacy-erase-error': { seed: 'demo', overrideAdapters: replaceMove(failWithIoError) },
 };

@@ -6,6 +6,7 @@ import { TRAILS } from '../../dev/demo/trails';
 import { addHike, addPlace } from '../../test/support/builders';
 import { addPhoto, addVideo } from '../../test/support/mediaBuilders';
 import { createTestContext } from '../../test/support/testContext';
+import { getTotalSizeBytes } from '../domain/storageSummary';
 import { prepareRoute, saveRoute } from '../storage/route.repository';
 import { eraseAllData, getStorageSummary } from './privacy.service';
 import { getSettings, updateSettings } from './settings.service';
@@ -71,7 +72,12 @@ test('the storage summary has the count and size of each kind of item', async ()
     const photo = await addPhoto(context, hike);
     const video = await addVideo(context, hike);
     const route = prepareRoute(
-        generateRoute({ seed: 'a', waypoints: TRAILS.eibsee, startTimeMs: 1.7e12, hasHeartRate: false }),
+        generateRoute({
+            seed: 'a',
+            waypoints: TRAILS.eibsee,
+            startTimeMs: 1.7e12,
+            hasHeartRate: false,
+        }),
     );
     await context.journal.write((sql) => saveRoute(sql, hike.id, route));
 
@@ -84,13 +90,22 @@ test('the storage summary has the count and size of each kind of item', async ()
     });
 });
 
+test('an empty journal has no size', async () => {
+    expect(getTotalSizeBytes(await getStorageSummary(createTestContext()))).toBe(0);
+});
+
 describe('erasing all data', () => {
     test('leaves no file but the gazetteer', async () => {
         const context = await createFilledContext();
         await writeCacheFile(context, 'gazetteer/', 'places.db');
         await writeCacheFile(context, 'image%20cache/', '100%25.jpg');
-        await context.fileStore.createDirectory(`${context.fileStore.documentDirectoryUri}restore/`);
-        await context.fileStore.appendToFile(`${context.fileStore.documentDirectoryUri}restore/data.json`, '{}');
+        await context.fileStore.createDirectory(
+            `${context.fileStore.documentDirectoryUri}restore/`,
+        );
+        await context.fileStore.appendToFile(
+            `${context.fileStore.documentDirectoryUri}restore/data.json`,
+            '{}',
+        );
 
         await eraseAllData(context);
 
@@ -127,7 +142,9 @@ describe('erasing all data', () => {
 
     test('keeps a hike that was added after an unfinished erase', async () => {
         const context = await createFilledContext();
-        await expect(eraseAllData(createFailingContext(context, 3))).rejects.toThrow('Your journal is erased');
+        await expect(eraseAllData(createFailingContext(context, 3))).rejects.toThrow(
+            'Your journal is erased',
+        );
         await addHike(createTestContext({}, context.sandbox));
 
         const remainingData = await getRemainingData(await restartApp(context));

@@ -15,6 +15,8 @@ export async function selectStorageSummary(sql: SqlExecutor): Promise<StorageSum
             page_count * page_size AS databaseBytes
          FROM pragma_page_count, pragma_page_size`,
     );
-    const hikes = { count: hikeCount, sizeBytes: databaseBytes - routes.sizeBytes };
+    // A database without records still has pages, which would look like data that was left behind.
+    const sizeBytes = hikeCount + placeCount > 0 ? databaseBytes - routes.sizeBytes : 0;
+    const hikes = { count: hikeCount, sizeBytes };
     return { hikes, routes, photos, videos, placeCount };
 }

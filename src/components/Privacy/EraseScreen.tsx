@@ -3,7 +3,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { RootScreenProps } from '../../navigation/types';
+import { useAdapters } from '../../providers/AdaptersContext';
 import { useEraseTask } from '../../store/privacy.store';
+import { useSettings } from '../../store/settings.store';
+import { BackupRow } from '../Backup/BackupRow';
 import { AppText } from '../Common/AppText';
 import { Button } from '../Common/Button';
 import { Card, RowGroup } from '../Common/Card';
@@ -20,6 +23,8 @@ const CONFIRMATION_WORD = 'ERASE';
 
 export function EraseScreen({ navigation }: RootScreenProps<'Erase'>): ReactElement {
     const toast = useToast();
+    const { platform } = useAdapters();
+    const { onlineMapEnabled } = useSettings();
     const eraseTask = useEraseTask();
     const [typedText, setTypedText] = useState('');
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -89,9 +94,13 @@ export function EraseScreen({ navigation }: RootScreenProps<'Erase'>): ReactElem
                     <AppText variant="label" color="textSecondary">
                         Your journal is removed from this phone and your settings are reset. Your
                         photo library, health app and saved backups stay as they are.
+                        {platform === 'ios' &&
+                            onlineMapEnabled === false &&
+                            ' The online base map turns back on.'}
                     </AppText>
                 </Card>
                 <RowGroup>
+                    <BackupRow />
                 </RowGroup>
                 <GroupHeading title="What will be erased" />
                 <StoredData />

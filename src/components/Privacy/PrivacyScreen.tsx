@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { RootScreenProps } from '../../navigation/types';
 import { useAdapters } from '../../providers/AdaptersContext';
+import { BackupRow } from '../Backup/BackupRow';
 import { AppText } from '../Common/AppText';
 import { RowGroup } from '../Common/Card';
 import { StackHeader } from '../Common/Header';
@@ -52,6 +53,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>): React
                         title="In no cloud backup"
                         subtitle={`Your journal is left out of ${SYSTEM_BACKUP_NAMES[platform]}. If you lose or replace this phone, only your own backup brings it back.`}
                     />
+                    <BackupRow />
                 </RowGroup>
                 <Footnote text="Backups and exports aren’t encrypted, and can show where you’ve been. Keep them somewhere you trust." />
                 <GroupHeading title="Permissions" />

@@ -14,7 +14,7 @@ export function PrivacyStatement(): ReactElement {
         <Card style={styles.statement}>
             <Icon name="shield-check-outline" size={40} color="mint" />
             <AppText role="heading" variant="title" color="onSlate">
-                Your journal stays on this phone
+                Your journal stays on&nbsp;this&nbsp;phone
             </AppText>
             <AppText color="onSlateSecondary">
                 Ridgebook has no server and collects nothing about you. Your hikes, photos and
