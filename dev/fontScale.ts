@@ -5,7 +5,7 @@ interface Fiber {
 
 const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span';
 /** The number of fibers from a DOM element up to the component that set its text props. */
-const FIBER_DEPTH = 4;
+const FIBER_DEPTH = 6;
 
 /** react-native-web drops the font scaling props, so this reads them from React's tree. */
 function getMaxScale(element: HTMLElement): number {

@@ -55,7 +55,7 @@ export const useLayoutStyles = createStyleHook((colors) => ({
         alignItems: 'center',
         columnGap: 8,
     },
-    rowText: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
+    rowText: { flexGrow: 1, flexShrink: 1, flexBasis: 108 },
     divider: { height: 1, marginHorizontal: 16, backgroundColor: colors.divider },
     listCell: { backgroundColor: colors.surface },
     firstListCell: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
