@@ -49,11 +49,13 @@ test('a failed copy deletes its partial file', async () => {
     expect(files[0].delete).toHaveBeenCalled();
 });
 
-test('a failed copy keeps an earlier file of the same name', async () => {
+test('a failed copy keeps a file of the same name that appeared after the pick', async () => {
+    const files = [];
     const earlierFile = new File('file:///picked/backup.zip');
-    const directory = await pickDirectoryWith([earlierFile], async () => {
+    const directory = await pickDirectoryWith(files, async () => {
         throw new Error('Destination already exists');
     });
+    files.push(earlierFile);
 
     await expect(directory.saveFile(SOURCE_URI)).rejects.toThrow('already exists');
     expect(earlierFile.delete).not.toHaveBeenCalled();

@@ -150,6 +150,15 @@ test('a record that a restore would refuse stops the backup and is named', async
     await expectNoBackup();
 });
 
+test('a route that a restore would refuse stops the backup and is named', async () => {
+    await context.journal.write((sql) => sql.execute("UPDATE routes SET points = x'0100'"));
+
+    await expect(createBackupBytes(context)).rejects.toThrow(
+        'The route “Großer Zunderkopf ⛰️” cannot be read.',
+    );
+    await expectNoBackup();
+});
+
 test.each([
     'Writing hikes and places',
     'Packing photos and videos',

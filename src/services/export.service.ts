@@ -98,7 +98,9 @@ export async function exportCsv(
             baseName: getJournalBaseName(),
             extension: 'csv',
             writeContent: async (fileUri) => {
-                await context.fileStore.appendToFile(fileUri, formatCsv(hikes));
+                // Passed as bytes, because a string conversion may drop the byte order mark.
+                const bytes = new TextEncoder().encode(formatCsv(hikes));
+                await context.fileStore.appendToFile(fileUri, bytes);
                 return { exportedCount: hikes.length, skippedCount: 0 };
             },
         },

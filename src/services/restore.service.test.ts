@@ -79,6 +79,21 @@ test('a discarded restore cannot be committed', async () => {
     expect(await dumpJournal(context)).toEqual(originalDump);
 });
 
+test('a discard straight after a failed switch does not delete the journal', async () => {
+    await addHike(context);
+    const originalDump = await dumpJournal(context);
+    await stageArchive(archive);
+    const { moveEntry } = context.fileStore;
+    jest.spyOn(context.fileStore, 'moveEntry')
+        .mockImplementationOnce(moveEntry)
+        .mockRejectedValueOnce(new Error('EIO'));
+    await expect(commitRestore(context)).rejects.toThrow('EIO');
+
+    await Promise.allSettled([discardStagedRestore(context), getSettings(context)]);
+
+    expect(await dumpJournal(context)).toEqual(originalDump);
+});
+
 test.each([false, null, true])('the device keeps onlineMapEnabled = %s', async (isEnabled) => {
     await updateSettings(context, { onlineMapEnabled: isEnabled });
 

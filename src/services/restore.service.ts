@@ -41,12 +41,12 @@ export function stageRestore(
 ): Promise<RestorePreview> {
     const { fileStore, journal } = context;
     return context.runWithMediaLock(async () => {
+        const currentJournal = await journal.read(getJournalCounts).catch(() => null);
         await deleteStagingDirectory(fileStore);
         try {
             await fileStore.createDirectory(fileStore.documentDirectoryUri + STAGING_DIRECTORY);
             await context.systemBackup.excludeAppData();
             const backup = await stageJournal(context, file, options);
-            const currentJournal = await journal.read(getJournalCounts).catch(() => null);
             return { backup, currentJournal };
         } catch (error) {
             // A failed deletion must not hide the cause; the next start deletes the directory.

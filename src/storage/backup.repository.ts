@@ -28,7 +28,8 @@ const SECTION_SOURCES: Record<SectionName, SectionSource> = {
         convertRow: (row) => ({ ...row, edited: row.edited === 1 }),
     },
     routes: {
-        columns: '*',
+        // The title names the route in an error message, and is not written.
+        columns: '*, (SELECT title FROM hikes WHERE id = hikeId) AS title',
         keyColumns: ['hikeId'],
         pageSize: 2,
         convertRow: (row) => ({ ...row, points: fromByteArray(row.points as Uint8Array) }),

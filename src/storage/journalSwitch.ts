@@ -18,22 +18,34 @@ export async function switchToStagedJournal(fileStore: FileStore): Promise<void>
     await fileStore.moveEntry(stagedUri, rootUri + JOURNAL_DIRECTORY);
 }
 
-/** Must run before the journal is opened, because opening a missing journal creates an empty one. */
-export async function rollBackInterruptedSwitch(fileStore: FileStore): Promise<void> {
+async function isSwitchInterrupted(fileStore: FileStore): Promise<boolean> {
     const rootUri = fileStore.documentDirectoryUri;
-    const journalUri = rootUri + JOURNAL_DIRECTORY;
-    const isInterrupted =
+    return (
         (await fileStore.hasDirectory(rootUri + PREVIOUS_JOURNAL_DIRECTORY)) &&
         (await fileStore.hasDirectory(rootUri + STAGING_DIRECTORY + JOURNAL_DIRECTORY)) &&
-        (await fileStore.getFileSize(journalUri + JOURNAL_FILE_NAME)) === null;
-    if (isInterrupted) {
-        await fileStore.deleteEntry(journalUri);
-        await fileStore.moveEntry(rootUri + PREVIOUS_JOURNAL_DIRECTORY, journalUri);
+        (await fileStore.getFileSize(rootUri + JOURNAL_DIRECTORY + JOURNAL_FILE_NAME)) === null
+    );
+}
+
+/**
+ * The journal calls this before it opens, because opening a missing journal creates an empty one.
+ * Nothing else may: two concurrent calls could delete the journal that the first brought back.
+ */
+export async function rollBackInterruptedSwitch(fileStore: FileStore): Promise<void> {
+    const rootUri = fileStore.documentDirectoryUri;
+    if (await isSwitchInterrupted(fileStore)) {
+        await fileStore.deleteEntry(rootUri + JOURNAL_DIRECTORY);
+        await fileStore.moveEntry(
+            rootUri + PREVIOUS_JOURNAL_DIRECTORY,
+            rootUri + JOURNAL_DIRECTORY,
+        );
     }
 }
 
-/** Deletes all that a restore left beside the journal. */
+/** Deletes all that a restore left beside the journal. Rejects while that includes the journal. */
 export async function deleteStagingDirectory(fileStore: FileStore): Promise<void> {
-    await rollBackInterruptedSwitch(fileStore);
+    if (await isSwitchInterrupted(fileStore)) {
+        throw new Error('The staging directory holds the journal of an interrupted switch.');
+    }
     await fileStore.deleteEntry(fileStore.documentDirectoryUri + STAGING_DIRECTORY);
 }

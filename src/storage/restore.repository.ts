@@ -16,26 +16,32 @@ type RecordInserters = {
     [Section in SectionName]: (sql: SqlExecutor, record: BackupRecord<Section>) => Promise<void>;
 };
 
-function decodeRouteRecord(route: BackupRecord<'routes'>): RoutePoint[] {
-    const reason = 'the points of a route cannot be read';
-    let points: RoutePoint[];
+/** Returns null when the record's `points` are damaged. */
+export function decodeRouteRecord(route: BackupRecord<'routes'>): RoutePoint[] | null {
     try {
-        points = decodePoints(toByteArray(route.points));
-    } catch (error) {
-        throw new DamagedBackupError(reason, { cause: error });
+        const points = decodePoints(toByteArray(route.points));
+        const isInRange = points.every(
+            ({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180,
+        );
+        return isInRange && points.length === route.pointCount ? points : null;
+    } catch {
+        return null;
     }
-    const isInRange = points.every(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180);
-    if (points.length !== route.pointCount || !isInRange) {
-        throw new DamagedBackupError(reason);
+}
+
+function insertRoute(sql: SqlExecutor, route: BackupRecord<'routes'>): Promise<void> {
+    const points = decodeRouteRecord(route);
+    if (!points) {
+        throw new DamagedBackupError('the points of a route cannot be read');
     }
-    return points;
+    return saveRoute(sql, route.hikeId, prepareRoute(points));
 }
 
 /** Search columns and route outlines are not in a backup; the repositories derive them again. */
 const RECORD_INSERTERS: RecordInserters = {
     places: insertPlace,
     hikes: insertHike,
-    routes: (sql, route) => saveRoute(sql, route.hikeId, prepareRoute(decodeRouteRecord(route))),
+    routes: insertRoute,
     media: (sql, { fileName, archivedSizeBytes: _archivedSizeBytes, ...media }) =>
         insertMedia(sql, { ...media, fileUri: MEDIA_DIRECTORY + fileName }),
     hikePlaces: (sql, link) => insertRow(sql, 'hikePlaces', link),

@@ -25,7 +25,12 @@ export function TaskProgress({ title, task }: TaskProgressProps): ReactElement {
     }
     return (
         <>
-            <ProgressCard title={title} progress={task.progress} onCancel={cancelTask} />
+            <ProgressCard
+                title={title}
+                detail={task.progress?.label}
+                progress={task.progress?.totalCount ? task.progress : null}
+                onCancel={cancelTask}
+            />
             <AppText variant="caption" color="textSecondary" style={styles.footnote}>
                 Stay on this screen until it’s done.
             </AppText>

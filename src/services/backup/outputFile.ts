@@ -7,7 +7,7 @@ import type { FileDestination } from '../../ports/fileDestination';
 import { TEMPORARY_DIRECTORY } from '../../storage/paths';
 import type { ServiceContext } from '../context';
 import { runInTemporaryDirectory } from '../temporaryFiles';
-import { startStep } from './steps';
+import { startUnmeasuredStep } from './steps';
 
 /** Holds the last shared file until the next backup, export or start of the app. */
 const SHARED_FILE_DIRECTORY = `${TEMPORARY_DIRECTORY}shared/`;
@@ -66,10 +66,10 @@ export async function deliverOutputFile<Details extends object>(
             throw new Error(`writeContent did not create ${fileUri}.`);
         }
         if (destination.type === 'directory') {
-            startStep('Saving to your folder', options);
+            startUnmeasuredStep('Saving to your folder', options);
             await saveVerifiedCopy(destination.directory, fileUri, sizeBytes, options);
         } else {
-            startStep('Opening the share sheet', options);
+            startUnmeasuredStep('Opening the share sheet', options);
             if (destination.isReadAfterClosing) {
                 await fileStore.moveEntry(directoryUri, sharedDirectoryUri);
                 fileUri = sharedDirectoryUri + encodeURIComponent(fileName);

@@ -18,6 +18,20 @@ import { reviewGpxFiles } from '../gpxReview.service';
 
 const FALLBACK_TIMING = { startAt: '2025-05-14T08:00:00.000Z', durationSec: 3600 };
 
+/** One sample stores a missing heart rate as 0, which the GPX extension's schema does not allow. */
+function formatPoints(points) {
+    return JSON.stringify(
+        points.map(({ lat, lon, altM, timeMs, heartRateBpm, segmentIndex }) => [
+            lat,
+            lon,
+            altM,
+            timeMs,
+            heartRateBpm || null,
+            segmentIndex,
+        ]),
+    );
+}
+
 describeWithSamples('a journal of every sample track', () => {
     let context;
     let trackCount;
@@ -54,9 +68,7 @@ describeWithSamples('a journal of every sample track', () => {
         expect(tracks).toHaveLength(trackCount);
         for (const [index, hike] of (await readExportableHikes(context)).entries()) {
             const points = await context.journal.read((sql) => findRoutePoints(sql, hike.id));
-            expect(JSON.stringify(tracks[index].points.map(Object.values))).toBe(
-                JSON.stringify(points.map(Object.values)),
-            );
+            expect(formatPoints(tracks[index].points)).toBe(formatPoints(points));
         }
     });
 

@@ -29,6 +29,12 @@ export function startStep(label: string, { signal, onProgress }: TaskOptions): P
     };
 }
 
+/** Starts a step whose progress cannot be measured, which a `totalCount` of 0 signals. */
+export function startUnmeasuredStep(label: string, { signal, onProgress }: TaskOptions): void {
+    throwIfCancelled(signal);
+    onProgress?.({ label, completedCount: 0, totalCount: 0 });
+}
+
 interface NativeStep {
     label: string;
     runOperation: () => Promise<void>;

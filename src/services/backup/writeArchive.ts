@@ -9,7 +9,13 @@ import { ATTACHMENT_DIRECTORY, MEDIA_DIRECTORY } from '../../storage/paths';
 import type { ServiceContext } from '../context';
 import { deleteAllOrphanedFiles } from '../mediaCleanup.service';
 import { runInTemporaryDirectory } from '../temporaryFiles';
-import { getWrittenFraction, requireFreeSpace, runNativeStep, startStep } from './steps';
+import {
+    getWrittenFraction,
+    requireFreeSpace,
+    runNativeStep,
+    startStep,
+    startUnmeasuredStep,
+} from './steps';
 import { writeDataFile, type Snapshot } from './writeDataFile';
 
 async function listMediaFileSizes({ fileStore }: ServiceContext): Promise<MediaFileSizes> {
@@ -74,7 +80,7 @@ export async function writeArchive(
             options,
         );
 
-        startStep('Checking the backup', options);
+        startUnmeasuredStep('Checking the backup', options);
         if (!(await isArchiveComplete(context, archiveUri, dataSizeBytes, fileSizes))) {
             throw new UserFacingError(
                 'The backup came out incomplete, so it was not saved. Free up some storage and try again.',

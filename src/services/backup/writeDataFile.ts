@@ -14,6 +14,7 @@ import {
 } from '../../storage/backup.repository';
 import { getBackupStatus } from '../../storage/backupState.repository';
 import { SCHEMA_VERSION } from '../../storage/migrations';
+import { decodeRouteRecord } from '../../storage/restore.repository';
 import type { ServiceContext } from '../context';
 import { getSettings } from '../settings.service';
 import type { ProgressReporter } from './steps';
@@ -26,9 +27,10 @@ export interface Snapshot {
 /** Applies the rules of a restore, so that a backup that would be refused is never written. */
 function serializeRecord(section: SectionName, record: object, index: number): string {
     const { data, error } = RECORD_SCHEMAS[section].safeParse(record);
-    if (error) {
+    if (error || ('points' in data && !decodeRouteRecord(data))) {
+        const fault = error ? describeIssue(error) : 'cannot be read';
         throw new UserFacingError(
-            `The ${describeRecord(section, record, index)} ${describeIssue(error)}. Edit or delete it, then back up again.`,
+            `The ${describeRecord(section, record, index)} ${fault}. Edit or delete it, then back up again.`,
         );
     }
     return `${index === 0 ? '' : ','}\n${JSON.stringify(data)}`;
