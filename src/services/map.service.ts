@@ -1,18 +1,33 @@
+import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import zip from 'lodash/zip';
+
 import { getUserMessage, UserFacingError } from '../domain/errors';
 import type { Bounds, Coordinate } from '../domain/geo';
+import { getBoundsCenter, getBoundsRadiusM, splitBounds } from '../domain/map/bounds';
 import {
     getOverviewBounds,
     partitionRoutes,
     simplifyOverviewLines,
     type OverviewRoutes,
 } from '../domain/map/overviewRoutes';
-import type { NearbyArea } from '../domain/map/spots';
+import { getSpotKey } from '../domain/map/spots';
 import type { MapViewport } from '../domain/map/types';
-import type { Spot } from '../domain/place';
-import type { NearbyOptions } from '../ports/placeIndex';
+import type { PlaceKind, Spot } from '../domain/place';
 import { listRouteOutlines } from '../storage/route.repository';
 import { findLatestRouteBounds, listRouteExtents } from '../storage/routeExtent.repository';
 import type { ServiceContext } from './context';
+
+const GRID_ROW_COUNT = 4;
+const GRID_COLUMN_COUNT = 2;
+const MAX_SPOTS_PER_CELL = 30;
+
+export interface SpotArea {
+    bounds: Bounds;
+    /** Each group gets an equal share of the results. */
+    kindGroups: PlaceKind[][];
+}
 
 export interface SpotSearch {
     text: string;
@@ -48,11 +63,25 @@ function throwGazetteerError(error: unknown): never {
     throw new UserFacingError(getUserMessage(error, message), { cause: error });
 }
 
-export function findNearbySpots(
+/**
+ * Returns the best spot of each grid cell and kind group, then the second best, and so on. A single
+ * query would return only the summits of the highest ridge in `bounds`.
+ */
+export async function findNearbySpots(
     { placeIndex }: ServiceContext,
-    { lat, lon, radiusM, ...options }: NearbyArea & NearbyOptions,
+    { bounds, kindGroups }: SpotArea,
 ): Promise<Spot[]> {
-    return placeIndex.findNearbyPlaces(lat, lon, radiusM, options).catch(throwGazetteerError);
+    async function listCellSpots(cell: Bounds, kinds: PlaceKind[]): Promise<Spot[]> {
+        const { lat, lon } = getBoundsCenter(cell);
+        const options = { kinds, maxCount: MAX_SPOTS_PER_CELL };
+        const spots = await placeIndex.findNearbyPlaces(lat, lon, getBoundsRadiusM(cell), options);
+        return sortBy(spots, (spot) => -(spot.altM ?? 0));
+    }
+    const cells = splitBounds(bounds, GRID_ROW_COUNT, GRID_COLUMN_COUNT);
+    const spotLists = await Promise.all(
+        kindGroups.flatMap((kinds) => cells.map((cell) => listCellSpots(cell, kinds))),
+    ).catch(throwGazetteerError);
+    return uniqBy(compact(zip(...spotLists).flat()), getSpotKey);
 }
 
 export function searchSpots(

@@ -1,14 +1,13 @@
 import type { Bounds } from '../domain/geo';
 import type { OverviewRoutes } from '../domain/map/overviewRoutes';
-import type { NearbyArea } from '../domain/map/spots';
 import type { MapViewport } from '../domain/map/types';
 import type { Place, Spot } from '../domain/place';
-import type { NearbyOptions } from '../ports/placeIndex';
 import {
     findLatestHikeBounds,
     findNearbySpots,
     getOverviewRoutes,
     searchSpots,
+    type SpotArea,
     type SpotSearch,
 } from '../services/map.service';
 import { saveSpot } from '../services/spot.service';
@@ -32,7 +31,7 @@ export const {
             providesTags: ['Hike', 'Route'],
             keepUnusedDataFor: 0,
         }),
-        findNearbySpots: build.query<Spot[], NearbyArea & NearbyOptions>({
+        findNearbySpots: build.query<Spot[], SpotArea>({
             queryFn: createQueryFunction(findNearbySpots),
             keepUnusedDataFor: 0,
         }),

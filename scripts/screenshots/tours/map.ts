@@ -35,6 +35,8 @@ export const TOURS: ScreenshotTour[] = [
             await openMapTab(page);
             await capture('last-hike');
             await tapRoute(page);
+            await capture('shared-trail');
+            await pressButton(page, /^Kranzberg for the sunset/);
             await capture('hike');
             await pressButton(page, 'Close');
             await zoomOut(page, 2);

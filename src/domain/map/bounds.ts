@@ -63,3 +63,13 @@ export function containsCoordinate(bounds: Bounds, { lat, lon }: Coordinate): bo
     const isWithinLon = (lon < bounds.minLon ? lon + 360 : lon) <= bounds.maxLon;
     return isWithinLon && lat >= bounds.minLat && lat <= bounds.maxLat;
 }
+
+export function splitBounds(bounds: Bounds, rowCount: number, columnCount: number): Bounds[] {
+    const latRadius = (bounds.maxLat - bounds.minLat) / rowCount / 2;
+    const lonRadius = (bounds.maxLon - bounds.minLon) / columnCount / 2;
+    return Array.from({ length: rowCount * columnCount }, (_, index) => {
+        const lat = bounds.minLat + (2 * Math.floor(index / columnCount) + 1) * latRadius;
+        const lon = bounds.minLon + (2 * (index % columnCount) + 1) * lonRadius;
+        return buildBounds({ lat, lon }, latRadius, lonRadius);
+    });
+}

@@ -18,7 +18,7 @@ export interface Cluster {
 export const MAX_CLUSTER_COUNT = 100;
 
 /** In points. */
-const CLUSTER_RADIUS = 36;
+const CLUSTER_RADIUS = 42;
 const MIN_EXPANDABLE_RADIUS_M = 60;
 /** A cluster that covers more of the viewport's radius than this would gain nothing by zooming. */
 const MAX_EXPANDABLE_FRACTION = 0.2;

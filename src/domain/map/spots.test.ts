@@ -1,6 +1,8 @@
 import { buildSpot } from '../../../test/support/fakePlaceIndex';
 import { buildPlace } from '../place';
-import { mergeSearchResults } from './spots';
+import { getViewport } from './camera';
+import { projectCoordinate } from './mercator';
+import { mergeSearchResults, selectNearbySpots } from './spots';
 
 const CENTER = { lat: 47, lon: 11 };
 const HUT = buildSpot('Hörnlihütte', 'hut', 45.98, 7.68);
@@ -27,4 +29,16 @@ test('a spot that the hiker renamed is found by its original name', () => {
     const renamedHut = { ...SAVED_HUT, name: 'Base camp' };
 
     expect(mergeSearchResults('hornli', CENTER, [renamedHut], [HUT]).places).toEqual([renamedHut]);
+});
+
+test('of two spots too near each other for their labels, the first is shown', () => {
+    const viewport = getViewport(
+        { ...projectCoordinate(CENTER), zoom: 12 },
+        { width: 390, height: 760 },
+    );
+    const [first, second, distant] = [47, 47.001, 47.05].map((lat) =>
+        buildSpot(`Peak ${lat}`, 'summit', lat, 11),
+    );
+
+    expect(selectNearbySpots([first, second, distant], [], viewport)).toEqual([first, distant]);
 });

@@ -2,26 +2,17 @@ import sortBy from 'lodash/sortBy';
 
 import { getDistanceM, type Coordinate } from '../geo';
 import type { Place, Spot } from '../place';
-import { isSamePlace } from '../samePlace';
+import { findKindByWord } from '../placeSearch';
+import { isSamePlace, SAME_PLACE_DISTANCE_M } from '../samePlace';
 import { foldText, getSearchTerms } from '../text';
-import { containsCoordinate, getBoundsRadiusM } from './bounds';
+import { containsCoordinate, getBoundsAround, getBoundsRadiusM } from './bounds';
+import { getMetersPerPoint } from './mercator';
 import type { MapViewport } from './types';
 
-export const MAX_NEARBY_SPOT_COUNT = 40;
+const MAX_NEARBY_SPOT_COUNT = 40;
+/** In points. */
+const NEARBY_SPOT_SPACING = 68;
 const MAX_SAVED_MATCH_COUNT = 20;
-
-export interface NearbyArea extends Coordinate {
-    radiusM: number;
-}
-
-/** Returns the circle around the viewport, or null when its radius exceeds `maxRadiusM`. */
-export function findNearbyArea(
-    { center, bounds }: MapViewport,
-    maxRadiusM: number,
-): NearbyArea | null {
-    const radiusM = getBoundsRadiusM(bounds);
-    return radiusM <= maxRadiusM ? { ...center, radiusM } : null;
-}
 
 export function getSpotKey({ providerId, name, lat, lon }: Spot): string {
     return providerId ?? [name, lat, lon].join();
@@ -31,16 +22,29 @@ export function findSavedPlace(spot: Spot, savedPlaces: readonly Place[]): Place
     return savedPlaces.find((place) => isSamePlace(place, spot));
 }
 
-/** Returns the highest spots in the viewport that are not saved, highest first. */
+/** Returns the first spots that are in view, not saved, and far enough apart to carry a label. */
 export function selectNearbySpots(
     spots: readonly Spot[],
     savedPlaces: readonly Place[],
     viewport: MapViewport,
 ): Spot[] {
-    const newSpots = spots.filter(
-        (spot) => containsCoordinate(viewport.bounds, spot) && !findSavedPlace(spot, savedPlaces),
+    const spacingM = NEARBY_SPOT_SPACING * getMetersPerPoint(viewport.center.lat, viewport.zoom);
+    const placeBounds = getBoundsAround(
+        viewport.center,
+        getBoundsRadiusM(viewport.bounds) + SAME_PLACE_DISTANCE_M,
     );
-    return sortBy(newSpots, (spot) => -(spot.altM ?? 0)).slice(0, MAX_NEARBY_SPOT_COUNT);
+    const nearbyPlaces = savedPlaces.filter((place) => containsCoordinate(placeBounds, place));
+    const selectedSpots: Spot[] = [];
+    for (const spot of spots) {
+        if (
+            containsCoordinate(viewport.bounds, spot) &&
+            selectedSpots.every((other) => getDistanceM(spot, other) >= spacingM) &&
+            !findSavedPlace(spot, nearbyPlaces)
+        ) {
+            selectedSpots.push(spot);
+        }
+    }
+    return selectedSpots.slice(0, MAX_NEARBY_SPOT_COUNT);
 }
 
 export interface SearchResults {
@@ -59,9 +63,10 @@ export function mergeSearchResults(
     foundSpots: readonly Spot[],
 ): SearchResults {
     const terms = getSearchTerms(text);
+    const searchedKind = findKindByWord(terms);
     const matches = savedPlaces.filter(({ name, kind }) => {
-        const searchableText = foldText(kind === 'other' ? name : `${name} ${kind}s`);
-        return terms.every((term) => searchableText.includes(term));
+        const foldedName = foldText(name);
+        return kind === searchedKind || terms.every((term) => foldedName.includes(term));
     });
     const places = new Set(
         sortBy(matches, (place) => getDistanceM(center, place)).slice(0, MAX_SAVED_MATCH_COUNT),

@@ -10,7 +10,7 @@ import type { Camera, Point, Size } from './types';
 export const SUMMIT_SYMBOL_SIZE = 10;
 
 /** The gap between two summit labels, which keeps the map calm. */
-const LABEL_SPACING = 18;
+const LABEL_SPACING = 32;
 const LINE_CLEARANCE = 5;
 const SAMPLE_SPACING = 8;
 const MAX_SAMPLES_PER_EDGE = 64;

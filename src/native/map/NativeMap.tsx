@@ -80,8 +80,8 @@ function MapSurface(props: MapSurfaceProps): ReactElement {
             style={StyleSheet.absoluteFill}
             accessibilityLabel={props.accessibilityLabel}
             initialRegion={initialRegion}
-            // Apple's map has no terrain type, and shows its standard one.
-            mapType={props.mapType === 'satellite' ? 'hybrid' : 'terrain'}
+            // Google applies a custom style only to the standard type.
+            mapType={props.mapType === 'satellite' ? 'hybrid' : 'standard'}
             customMapStyle={props.mapType === 'satellite' ? [] : buildGoogleMapStyle(colors)}
             userInterfaceStyle={colors.isDark ? 'dark' : 'light'}
             scrollEnabled={isInteractive}

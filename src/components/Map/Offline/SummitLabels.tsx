@@ -2,9 +2,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getBoundsRadiusM } from '../../../domain/map/bounds';
 import { getViewport } from '../../../domain/map/camera';
 import type { Box, MarkerLayout } from '../../../domain/map/markerLayout';
-import { findNearbyArea, getSpotKey } from '../../../domain/map/spots';
+import { getSpotKey } from '../../../domain/map/spots';
 import { selectSummitLabels } from '../../../domain/map/summitLabels';
 import type { Shape } from '../../../domain/map/svgPath';
 import type { Camera, MapInsets, Size } from '../../../domain/map/types';
@@ -13,7 +14,6 @@ import { LabelledSymbol } from '../Markers/LabelledSymbol';
 import { Anchor, type AnchorSpace } from './Anchor';
 import { useStyles } from './style';
 
-const MAX_SUMMIT_COUNT = 40;
 const MAX_RADIUS_M = 400_000;
 const EDGE_MARGIN = 4;
 
@@ -38,11 +38,12 @@ function getControlBoxes({ width, height }: Size, insets: MapInsets): Box[] {
 export function SummitLabels(props: SummitLabelsProps): ReactElement {
     const { camera, liveCamera, size, insets, markerLayout, routeShapes } = props;
     const styles = useStyles();
-    const area = findNearbyArea(getViewport(camera, size), MAX_RADIUS_M);
+    const { bounds } = getViewport(camera, size);
+    const hasNames = getBoundsRadiusM(bounds) <= MAX_RADIUS_M;
     const { data } = useFindNearbySpotsQuery(
-        area ? { ...area, kinds: ['summit'], maxCount: MAX_SUMMIT_COUNT } : skipToken,
+        hasNames ? { bounds, kindGroups: [['summit']] } : skipToken,
     );
-    const summits = area && data;
+    const summits = hasNames ? data : undefined;
 
     const labelledSummits = useMemo(() => {
         const markerLabels = markerLayout.markers.map(({ appearance }) =>

@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Bounds, Coordinate } from '../../../domain/geo';
 import { getWorldBounds } from '../../../domain/map/bounds';
-import { findNearestLine } from '../../../domain/map/nearestLine';
+import { listJournalItems } from '../../../domain/map/clusters';
+import { findNearbyLines } from '../../../domain/map/nearbyLines';
 import type { OverviewRoutes } from '../../../domain/map/overviewRoutes';
 import type { Place } from '../../../domain/place';
 import type { TabParamList } from '../../../navigation/types';
@@ -30,6 +31,8 @@ import { useNearbySpots } from './useNearbySpots';
 import { useUserLocation } from './useUserLocation';
 
 const NO_ROUTES: OverviewRoutes = { lines: [], collapsedRoutes: [] };
+/** The map fits a selection before its sheet has been measured. */
+const ESTIMATED_SHEET_HEIGHTS = { hike: 210, place: 160, spot: 160, pin: 160, cluster: 260 };
 const EMPTY_HINT =
     'Your routes and places will appear here. Search, or press and hold the map, to add a place.';
 
@@ -49,7 +52,7 @@ export function JournalOverview({
     const [viewport, setViewport] = useState<MapViewport | null>(null);
     const [searchText, setSearchText] = useState('');
     const [mapType, setMapType] = useState<MapType>('standard');
-    const [sheetHeight, setSheetHeight] = useState(0);
+    const [sheetHeights, setSheetHeights] = useState(ESTIMATED_SHEET_HEIGHTS);
     // A phone shows only part of the world's width, so the view is turned to a saved place.
     const [worldBounds] = useState(() => getWorldBounds(places[0]?.lon));
     const startBounds = latestHikeBounds ?? worldBounds;
@@ -90,7 +93,7 @@ export function JournalOverview({
         !latestHikeBounds && places.length === 0 && !selection && nearby.filter === 'off';
     const top =
         useSafeAreaInsets().top + CONTROLS_HEIGHT + (nearby.filter === 'off' ? 0 : FILTER_HEIGHT);
-    const bottom = isSheetOpen ? sheetHeight : TAB_BAR_OVERLAP;
+    const bottom = isSheetOpen ? sheetHeights[selection.type] : TAB_BAR_OVERLAP;
     const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
 
     function closeSearch(): void {
@@ -100,9 +103,15 @@ export function JournalOverview({
 
     function handlePress(coordinate: Coordinate, toleranceM: number): void {
         closeSearch();
-        const line = findNearestLine(routes.lines, coordinate, toleranceM);
-        if (line) {
-            selectInView({ type: 'hike', route: line.route }, coordinate);
+        const tappedLines = findNearbyLines(routes.lines, coordinate, toleranceM);
+        const items = listJournalItems(
+            [],
+            tappedLines.map((line) => line.route),
+        );
+        if (items.length > 0) {
+            showSelection(
+                items.length === 1 ? items[0] : { type: 'cluster', cluster: { coordinate, items } },
+            );
         } else {
             clearSelection();
         }
@@ -186,7 +195,13 @@ export function JournalOverview({
                 )}
             </MapControls>
             {isSheetOpen && (
-                <MapSheet onClose={clearSelection} onHeightChange={setSheetHeight}>
+                <MapSheet
+                    contentKey={selection.type}
+                    onClose={clearSelection}
+                    onHeightChange={(height) =>
+                        setSheetHeights({ ...sheetHeights, [selection.type]: height })
+                    }
+                >
                     <SelectionDetails
                         selection={selection}
                         origin={origin}

@@ -10,12 +10,19 @@ const HANDLE_HEIGHT = 24;
 const MAX_HEIGHT_FRACTION = 0.5;
 
 interface MapSheetProps extends PropsWithChildren {
+    /** A new value reports the height again, even when it is unchanged. */
+    contentKey: string;
     onClose: () => void;
     onHeightChange: (height: number) => void;
 }
 
 /** A sheet without a backdrop, so that the map stays usable above it. */
-export function MapSheet({ onClose, onHeightChange, children }: MapSheetProps): ReactElement {
+export function MapSheet({
+    contentKey,
+    onClose,
+    onHeightChange,
+    children,
+}: MapSheetProps): ReactElement {
     const styles = useStyles();
     const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
     return (
@@ -29,6 +36,7 @@ export function MapSheet({ onClose, onHeightChange, children }: MapSheetProps): 
         >
             <BottomSheetScrollView>
                 <View
+                    key={contentKey}
                     style={styles.sheetContent}
                     onLayout={({ nativeEvent }) =>
                         onHeightChange(

@@ -54,6 +54,9 @@ export function SearchResults({
     return (
         <Card isFlush style={[styles.raised, styles.results]}>
             <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+                {error && (
+                    <FailureNotice title={SEARCH_FAILURE_TITLE} error={error} onRetry={refetch} />
+                )}
                 {results.places.length > 0 && <ResultsHeading title="Your places" />}
                 {results.places.map((place) => (
                     <SpotRow
@@ -72,9 +75,6 @@ export function SearchResults({
                         onPress={() => onSelect({ type: 'spot', spot })}
                     />
                 ))}
-                {error && (
-                    <FailureNotice title={SEARCH_FAILURE_TITLE} error={error} onRetry={refetch} />
-                )}
                 {isEmpty && (
                     <View style={styles.resultsMessage}>
                         {isFetching ? (

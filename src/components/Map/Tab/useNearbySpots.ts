@@ -1,17 +1,17 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 
-import {
-    findNearbyArea,
-    MAX_NEARBY_SPOT_COUNT,
-    selectNearbySpots,
-} from '../../../domain/map/spots';
+import { getBoundsRadiusM } from '../../../domain/map/bounds';
+import { selectNearbySpots } from '../../../domain/map/spots';
 import type { MapViewport } from '../../../domain/map/types';
-import type { Place, PlaceKind, Spot } from '../../../domain/place';
+import { PLACE_KINDS, type Place, type PlaceKind, type Spot } from '../../../domain/place';
 import { useFindNearbySpotsQuery } from '../../../store/map.store';
 
-/** The query covers the circle around the viewport, which has about twice its area. */
-const QUERY_COUNT = 2 * MAX_NEARBY_SPOT_COUNT;
+/** Summits are higher than the rest, and would take every pin if they were ranked together. */
+const ALL_KIND_GROUPS: PlaceKind[][] = [
+    ['summit'],
+    PLACE_KINDS.filter((kind) => kind !== 'summit'),
+];
 const MAX_RADIUS_M = 100_000;
 
 export type NearbyFilter = PlaceKind | 'all' | 'off';
@@ -28,11 +28,14 @@ export interface NearbySpots {
 
 export function useNearbySpots(viewport: MapViewport | null, places: Place[]): NearbySpots {
     const [filter, setFilter] = useState<NearbyFilter>('off');
-    const area = filter !== 'off' && viewport ? findNearbyArea(viewport, MAX_RADIUS_M) : null;
-    const kinds = filter === 'all' || filter === 'off' ? undefined : [filter];
-    const query = useFindNearbySpotsQuery(
-        area ? { ...area, kinds, maxCount: QUERY_COUNT } : skipToken,
-    );
+    const area =
+        filter !== 'off' && viewport && getBoundsRadiusM(viewport.bounds) <= MAX_RADIUS_M
+            ? {
+                  bounds: viewport.bounds,
+                  kindGroups: filter === 'all' ? ALL_KIND_GROUPS : [[filter]],
+              }
+            : null;
+    const query = useFindNearbySpotsQuery(area ?? skipToken);
     const foundSpots = area && !query.error ? query.data : undefined;
     const spots = useMemo(
         () => (foundSpots && viewport ? selectNearbySpots(foundSpots, places, viewport) : []),

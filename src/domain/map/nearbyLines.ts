@@ -26,22 +26,13 @@ function getSegmentDistanceM(segment: Coordinate[], origin: Coordinate): number 
     );
 }
 
-/** Returns the line that passes nearest to `coordinate`, or null if none is within `toleranceM`. */
-export function findNearestLine<Line extends MapLine>(
+/** Returns the lines that pass within `toleranceM` of `coordinate`, in their original order. */
+export function findNearbyLines<Line extends MapLine>(
     lines: readonly Line[],
     coordinate: Coordinate,
     toleranceM: number,
-): Line | null {
-    let nearestLine: Line | null = null;
-    let nearestDistanceM = toleranceM;
-    for (const line of lines) {
-        for (const segment of line.segments) {
-            const distanceM = getSegmentDistanceM(segment, coordinate);
-            if (distanceM < nearestDistanceM) {
-                nearestLine = line;
-                nearestDistanceM = distanceM;
-            }
-        }
-    }
-    return nearestLine;
+): Line[] {
+    return lines.filter(({ segments }) =>
+        segments.some((segment) => getSegmentDistanceM(segment, coordinate) <= toleranceM),
+    );
 }
