@@ -64,6 +64,8 @@ module.exports = {
                 ...sharedOptions.setupFilesAfterEnv,
                 '<rootDir>/test/support/setupPhone.ts',
             ],
+            // Metro takes the source. The worklets of the CommonJS build capture all of react-native.
+            moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
             resolver: 'react-native-worklets/jest/resolver.js',
             setupFiles: ['react-native-gesture-handler/jestSetup.js'],
             testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
