@@ -58,6 +58,12 @@ describe('review', () => {
         expect(cacheEntries.filter((name) => name.endsWith('.gpx'))).toEqual([]);
     });
 
+    test("deletes the picker's copies of the files", async () => {
+        context.documentInbox = { deleteCopies: jest.fn(async () => undefined) };
+        await reviewFile('Hello');
+        expect(context.documentInbox.deleteCopies).toHaveBeenCalledTimes(1);
+    });
+
     test('goes on after a bad file', async () => {
         const reviews = await reviewGpxFiles(context, [
             pickFile('Hello', 'notes.txt'),

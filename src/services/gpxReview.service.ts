@@ -42,10 +42,7 @@ async function reviewTrack(
     const route = prepareRoute(track.points);
     const { summary } = route;
     const { startAt, durationSec } = summary;
-    const title =
-        givenTitle ??
-        (await findSummitTitle(context, track.points)) ??
-        getFallbackTitle(fileName, startAt);
+    const fallbackTitle = getFallbackTitle(fileName, startAt);
     const statedFigures = getStatedFigures(track, summary);
     const figures = {
         ...statedFigures,
@@ -54,11 +51,11 @@ async function reviewTrack(
     const { units } = await getSettings(context);
     const limitViolation = findLimitViolation({ ...summary, ...figures }, units);
     if (limitViolation) {
-        return { title, message: limitViolation };
+        return { title: givenTitle ?? fallbackTitle, message: limitViolation };
     }
     return {
         key: context.generateId(),
-        title,
+        title: givenTitle ?? (await findSummitTitle(context, track.points)) ?? fallbackTitle,
         notes: getTrackNotes(track),
         figures,
         route,
@@ -110,11 +107,10 @@ async function reviewFile(
     }
 }
 
-/** Finds the hikes and waypoints of each file, and stores nothing. A bad file stops no other. */
-export async function reviewGpxFiles(
+async function reviewEachFile(
     context: ServiceContext,
     files: PickedFile[],
-    { signal, onProgress }: TaskOptions = {},
+    { signal, onProgress }: TaskOptions,
 ): Promise<GpxFileReview[]> {
     const reviews: GpxFileReview[] = [];
     const earlierHikes: GpxHike[] = [];
@@ -138,4 +134,18 @@ export async function reviewGpxFiles(
         reviews.push(review);
     }
     return reviews;
+}
+
+/** Finds the hikes and waypoints of each file, and stores nothing. A bad file stops no other. */
+export async function reviewGpxFiles(
+    context: ServiceContext,
+    files: PickedFile[],
+    options: TaskOptions = {},
+): Promise<GpxFileReview[]> {
+    try {
+        return await reviewEachFile(context, files, options);
+    } finally {
+        // A failed deletion must not replace the result; the next start deletes the copies.
+        await context.documentInbox.deleteCopies().catch(() => undefined);
+    }
 }

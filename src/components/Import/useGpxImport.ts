@@ -6,6 +6,7 @@ import type { Progress } from '../../domain/progress';
 import { useImportGpxSelectionTask } from '../../store/gpx.store';
 import { useToast } from '../Common/Toast';
 import { useDiscardGuard } from '../Common/useDiscardGuard';
+import { usePlaceReview } from '../Suggestions/usePlaceReview';
 import type { ReviewForm } from './useReviewForm';
 
 export interface GpxImport {
@@ -33,6 +34,7 @@ export function formatItemCounts(hikeCount: number, placeCount: number): string 
 export function useGpxImport(form: ReviewForm): GpxImport {
     const navigation = useNavigation();
     const toast = useToast();
+    const openPlaceReview = usePlaceReview();
     const releaseGuard = useDiscardGuard(form.hasTimingInput);
     const { isRunning, progress, start, cancel } = useImportGpxSelectionTask();
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -45,6 +47,10 @@ export function useGpxImport(form: ReviewForm): GpxImport {
                 ? StackActions.replace('HikeDetail', { hikeId: hikeIds[0] })
                 : StackActions.popTo('Tabs', { screen: hikeIds.length > 0 ? 'Hikes' : 'Places' }),
         );
+        // A single hike shows its suggested places on its own screen.
+        if (hikeIds.length > 1) {
+            void openPlaceReview(hikeIds);
+        }
     }
 
     async function startImport(): Promise<void> {
