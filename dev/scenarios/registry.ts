@@ -1,5 +1,6 @@
 import { BACKUP_SCENARIOS } from './backup';
 import { GAZETTEER_SCENARIOS } from './gazetteer';
+import { GPX_SCENARIOS } from './gpx';
 import { HEALTH_SCENARIOS } from './health';
 import { INSIGHTS_SCENARIOS } from './insights';
 import { JOURNAL_SCENARIOS } from './journal';
@@ -16,5 +17,6 @@ export const SCENARIOS: Record<string, Scenario | undefined> = {
     ...MEDIA_SCENARIOS,
     ...PRIVACY_SCENARIOS,
     ...GAZETTEER_SCENARIOS,
+    ...GPX_SCENARIOS,
     ...HEALTH_SCENARIOS,
 };
