@@ -18,7 +18,7 @@ const untranspiledPackages = [
     'supercluster',
     'kdbush',
     'saxen',
-    '@exodus',
+    '@kayahr',
     'pbf',
 ];
 

@@ -84,9 +84,9 @@ describe('text', () => {
         expect(parseGpx(bytes).tracks[0].name).toBe('Höhe');
     });
 
-    test('decodes Shift_JIS', () => {
-        const bytes = Buffer.from(declare('Shift_JIS', '\x8e\x52'), 'latin1');
-        expect(parseGpx(bytes).tracks[0].name).toBe('山');
+    test('decodes windows-1251', () => {
+        const bytes = Buffer.from(declare('windows-1251', '\xc3\xee\xf0\xe0'), 'latin1');
+        expect(parseGpx(bytes).tracks[0].name).toBe('Гора');
     });
 
     test('names an unknown encoding', () => {
