@@ -58,6 +58,7 @@ function buildProblemWorkouts(): StoredWorkout[] {
             details: { distanceM: 14_200 },
         }),
         buildWorkout({ startAt: getStartAt(3), details: { distanceM: 612_000 } }),
+        buildWorkout({ id: 'duplicate', startAt: getStartAt(4), details: { distanceM: 9800 } }),
         buildWorkout({ startAt: getStartAt(4) }),
         buildWorkout({ startAt: getStartAt(90), durationSec: 33 * 86_400 }),
     ];

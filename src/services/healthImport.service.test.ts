@@ -99,7 +99,7 @@ describe('an imported hike', () => {
         [{ activity: 'hiking' }, 'Morning hike'],
         [{ activity: 'walking' }, 'Morning walk'],
         [{ title: '2025-05-14 08:00' }, 'Morning hike'],
-        [{ title: 'Wank\nloop' }, 'Wank loop'],
+        [{ title: 'Kofel\nloop' }, 'Kofel loop'],
         [{ title: 'x'.repeat(200) }, `${'x'.repeat(119)}…`],
         [{ title: '🥾'.repeat(100) }, `${'🥾'.repeat(59)}…`],
     ])('gets a readable title (%#)', async (fields, expectedTitle) => {

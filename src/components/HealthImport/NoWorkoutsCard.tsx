@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { WorkoutActivity } from '../../domain/health/workout';
+import type { Workout, WorkoutActivity } from '../../domain/health/workout';
 import { Button } from '../Common/Button';
 import { MessageCard } from '../Common/MessageCard';
 import { useOpenHealthSettings } from './useOpenHealthSettings';
@@ -9,10 +10,16 @@ import { useStoreWording } from './useStoreWording';
 interface NoWorkoutsCardProps {
     activity: WorkoutActivity;
     /** Every workout in the store, imported or not. */
-    storedWorkouts: { activity: WorkoutActivity }[];
+    storedWorkouts: Workout[];
+    onChangeActivity: (activity: WorkoutActivity) => void;
 }
 
-export function NoWorkoutsCard({ activity, storedWorkouts }: NoWorkoutsCardProps): ReactElement {
+export function NoWorkoutsCard({
+    activity,
+    storedWorkouts,
+    onChangeActivity,
+}: NoWorkoutsCardProps): ReactElement {
+    const navigation = useNavigation();
     const { storeName, missingWorkoutsHelp } = useStoreWording();
     const openSettings = useOpenHealthSettings();
     const title = `No ${activity} workouts found`;
@@ -29,12 +36,18 @@ export function NoWorkoutsCard({ activity, storedWorkouts }: NoWorkoutsCardProps
             <MessageCard
                 title="You’re up to date"
                 message={`Every ${activity} workout in ${storeName} is already in your journal.`}
-            />
+            >
+                <Button label="Back to your hikes" onPress={navigation.goBack} />
+            </MessageCard>
         );
     }
-    const hint =
-        activity === 'hiking'
-            ? 'Many apps record a hike as a walk, so look under Walking.'
-            : `${storeName} has only hikes.`;
-    return <MessageCard title={title} message={hint} />;
+    return activity === 'hiking' ? (
+        <MessageCard title={title} message="Many apps record a hike as a walk.">
+            <Button label="Show walks" icon="walk" onPress={() => onChangeActivity('walking')} />
+        </MessageCard>
+    ) : (
+        <MessageCard title={title} message={`${storeName} has hikes, but no walks.`}>
+            <Button label="Show hikes" icon="hiking" onPress={() => onChangeActivity('hiking')} />
+        </MessageCard>
+    );
 }

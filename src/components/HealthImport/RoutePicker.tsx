@@ -33,7 +33,7 @@ export function RoutePicker({ title, hikeId }: { title: string; hikeId: string }
         return (
             <Screen header={header}>
                 <ScrollContent>
-                    {isComplete && !error ? (
+                    {isComplete ? (
                         <>
                             <MessageCard
                                 title="No matching workout"

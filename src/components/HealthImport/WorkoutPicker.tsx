@@ -1,26 +1,23 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatCount, formatInteger } from '../../domain/format';
+import { formatInteger } from '../../domain/format';
 import {
     WORKOUT_ACTIVITIES,
     type HealthMetric,
     type WorkoutActivity,
 } from '../../domain/health/workout';
-import { useListImportedWorkoutIdsQuery } from '../../store/health.store';
-import { Button } from '../Common/Button';
 import { StackHeader } from '../Common/Header';
 import { SectionHeading } from '../Common/Heading';
-import { ErrorNotice } from '../Common/MessageCard';
-import { ProgressCard } from '../Common/ProgressCard';
 import { Screen, ScrollContent } from '../Common/Screen';
 import { SegmentedControl } from '../Common/SegmentedControl';
+import { ImportFooter } from './ImportFooter';
 import { LoadingStatus } from './LoadingStatus';
 import { NoWorkoutsCard } from './NoWorkoutsCard';
 import { SettingsNotice } from './SettingsNotice';
 import { useStyles } from './style';
+import { useNewWorkouts } from './useNewWorkouts';
 import { useStoreWording } from './useStoreWording';
-import { useWorkoutHistory } from './useWorkoutHistory';
 import { useWorkoutImport } from './useWorkoutImport';
 import { useWorkoutSelection } from './useWorkoutSelection';
 import { WorkoutList } from './WorkoutList';
@@ -49,68 +46,54 @@ export function WorkoutPicker({
     const { missingDataHelp } = useStoreWording();
     const [activity, setActivity] = useState<WorkoutActivity>('hiking');
     const workoutImport = useWorkoutImport();
-    const { isRunning, progress, errorMessage } = workoutImport;
-    const history = useWorkoutHistory({ isPaused: isRunning });
-    const importedIdsQuery = useListImportedWorkoutIdsQuery();
-    const importedIds = importedIdsQuery.data;
-
-    const newWorkouts = useMemo(() => {
-        const importedIdSet = new Set(importedIds);
-        return importedIds ? history.candidates.filter(({ id }) => !importedIdSet.has(id)) : [];
-    }, [history.candidates, importedIds]);
-    const workoutsByActivity = useMemo(
-        () => ({
-            hiking: newWorkouts.filter((workout) => workout.activity === 'hiking'),
-            walking: newWorkouts.filter((workout) => workout.activity === 'walking'),
-        }),
-        [newWorkouts],
-    );
-    const shownWorkouts = workoutsByActivity[activity];
+    const { isRunning } = workoutImport;
+    const { candidates, newWorkouts, isComplete, error, retry } = useNewWorkouts({
+        isPaused: isRunning,
+    });
+    const shownWorkouts = newWorkouts[activity];
     const selection = useWorkoutSelection(shownWorkouts);
-    const selectedWorkouts = newWorkouts.filter(({ id }) => selection.selectedIds.has(id));
-    const isLoaded = history.isComplete && !history.error && importedIds !== undefined;
-    const status = importedIdsQuery.error
-        ? { error: importedIdsQuery.error, retry: importedIdsQuery.refetch }
-        : history;
+    const selectedWorkouts = [...newWorkouts.hiking, ...newWorkouts.walking].filter(({ id }) =>
+        selection.selectedIds.has(id),
+    );
 
-    const footer = isRunning ? (
-        <ProgressCard
-            title={
-                progress
-                    ? `Importing ${formatInteger(progress.completedCount + 1)} of ${formatInteger(progress.totalCount)}`
-                    : 'Importing'
-            }
-            progress={progress}
-            onCancel={workoutImport.cancelImport}
-        />
-    ) : (
+    const filterOptions = WORKOUT_ACTIVITIES.map((value) => ({
+        value,
+        label: `${ACTIVITY_LABELS[value]} · ${formatInteger(newWorkouts[value].length)}`,
+    }));
+    const label = selection.isAllSelected ? 'Deselect all' : 'Select all';
+    const selectAllAction = { label, accessibilityLabel: label, onPress: selection.toggleAll };
+    const listHeader = (
         <>
-            {errorMessage && <ErrorNotice message={errorMessage} />}
-            <Button
-                label={
-                    selectedWorkouts.length > 0
-                        ? `Import ${formatCount(selectedWorkouts.length, 'workout')}`
-                        : 'Import'
-                }
-                isDisabled={selectedWorkouts.length === 0}
-                onPress={() => workoutImport.startImport(selectedWorkouts)}
+            {deniedMetrics.length > 0 && (
+                <SettingsNotice message={formatDeniedMetrics(deniedMetrics)} />
+            )}
+            <SectionHeading
+                title="Not imported yet"
+                action={selection.canSelectAll && !isRunning ? selectAllAction : undefined}
             />
         </>
     );
-    const selectAllLabel = selection.isAllSelected ? 'Deselect all' : 'Select all';
+    const loadingStatus = (
+        <LoadingStatus hasWorkouts={shownWorkouts.length > 0} error={error} retry={retry} />
+    );
+    const hasFooter = shownWorkouts.length > 0 || selectedWorkouts.length > 0;
 
     return (
         <Screen
             header={<StackHeader title={title} />}
-            footer={(shownWorkouts.length > 0 || selectedWorkouts.length > 0) && footer}
+            footer={
+                hasFooter && (
+                    <ImportFooter
+                        workoutImport={workoutImport}
+                        selectedWorkouts={selectedWorkouts}
+                    />
+                )
+            }
         >
-            {history.candidates.length > 0 && (
+            {candidates.length > 0 && (
                 <View style={styles.toolbar}>
                     <SegmentedControl
-                        options={WORKOUT_ACTIVITIES.map((value) => ({
-                            value,
-                            label: `${ACTIVITY_LABELS[value]} · ${formatInteger(workoutsByActivity[value].length)}`,
-                        }))}
+                        options={filterOptions}
                         value={activity}
                         onChange={setActivity}
                     />
@@ -118,10 +101,14 @@ export function WorkoutPicker({
             )}
             {shownWorkouts.length === 0 ? (
                 <ScrollContent>
-                    {isLoaded ? (
-                        <NoWorkoutsCard activity={activity} storedWorkouts={history.candidates} />
+                    {isComplete ? (
+                        <NoWorkoutsCard
+                            activity={activity}
+                            storedWorkouts={candidates}
+                            onChangeActivity={setActivity}
+                        />
                     ) : (
-                        <LoadingStatus error={status.error} retry={status.retry} />
+                        loadingStatus
                     )}
                 </ScrollContent>
             ) : (
@@ -133,31 +120,9 @@ export function WorkoutPicker({
                     failureMessagesByWorkoutId={workoutImport.failureMessagesByWorkoutId}
                     isDisabled={isRunning}
                     onPressWorkout={selection.toggleWorkout}
-                    header={
-                        <>
-                            {deniedMetrics.length > 0 && (
-                                <SettingsNotice message={formatDeniedMetrics(deniedMetrics)} />
-                            )}
-                            <SectionHeading
-                                title="Not imported yet"
-                                action={
-                                    selection.canSelectAll && !isRunning
-                                        ? {
-                                              label: selectAllLabel,
-                                              accessibilityLabel: selectAllLabel,
-                                              onPress: selection.toggleAll,
-                                          }
-                                        : undefined
-                                }
-                            />
-                        </>
-                    }
+                    header={listHeader}
                     footer={
-                        isLoaded ? (
-                            <SettingsNotice message={missingDataHelp} />
-                        ) : (
-                            <LoadingStatus hasWorkouts error={status.error} retry={status.retry} />
-                        )
+                        isComplete ? <SettingsNotice message={missingDataHelp} /> : loadingStatus
                     }
                 />
             )}

@@ -23,6 +23,16 @@ interface WorkoutRowProps {
     onPress: () => void;
 }
 
+function getDuplicateNote({
+    matchingHikeTitle,
+    isDuplicateRecording,
+}: WorkoutCandidate): string | null {
+    if (matchingHikeTitle) {
+        return `Already in your journal as “${matchingHikeTitle}”`;
+    }
+    return isDuplicateRecording ? 'Recorded at the same time as another workout' : null;
+}
+
 function DateTile({ date, isSelected }: { date: string; isSelected: boolean }): ReactElement {
     const styles = useStyles();
     return (
@@ -55,13 +65,12 @@ export function WorkoutRow({
 }: WorkoutRowProps): ReactElement {
     const styles = useStyles();
     const units = useUnits();
-    const { startAt, durationSec, matchingHikeTitle } = workout;
+    const { startAt, durationSec } = workout;
     const title = getWorkoutTitle(workout);
     const distance = distanceM === undefined ? null : formatDistance(distanceM, units);
     const violation = findLimitViolation({ durationSec, distanceM }, units);
     const errorMessage = violation ?? failureMessage;
-    const note =
-        errorMessage ?? (matchingHikeTitle && `Already in your journal as “${matchingHikeTitle}”`);
+    const note = errorMessage ?? getDuplicateNote(workout);
     // "Select all" can select a row before its distance is known, and it must remain removable.
     const isBlocked = violation !== null && !isSelected;
     const label = [
@@ -79,11 +88,13 @@ export function WorkoutRow({
             <DateTile date={startAt} isSelected={isSelected} />
             <View style={styles.fill}>
                 <View style={styles.figures}>
-                    {distance ? (
-                        <AppText variant="bodyBold">{distance}</AppText>
-                    ) : (
-                        <View style={styles.distanceSkeleton} />
-                    )}
+                    <View style={styles.distance}>
+                        {distance ? (
+                            <AppText variant="bodyBold">{distance}</AppText>
+                        ) : (
+                            <View style={styles.distanceSkeleton} />
+                        )}
+                    </View>
                     <AppText variant="bodyBold">{formatDuration(durationSec)}</AppText>
                 </View>
                 <AppText variant="caption" color="textSecondary" numberOfLines={2}>

@@ -3,9 +3,9 @@ import { CARD_GAP, SCREEN_MARGIN, TOUCH_SIZE } from '../../theme/metrics';
 
 export const useStyles = createStyleHook((colors) => ({
     fill: { flex: 1 },
-    toolbar: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+    toolbar: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },
     listContent: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
-    listHeader: { gap: CARD_GAP, paddingTop: 8 },
+    listHeader: { gap: CARD_GAP },
     listFooter: { gap: CARD_GAP, paddingTop: CARD_GAP },
     row: {
         minHeight: TOUCH_SIZE,
@@ -24,7 +24,8 @@ export const useStyles = createStyleHook((colors) => ({
         backgroundColor: colors.background,
     },
     selectedDateTile: { backgroundColor: colors.action },
-    figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14 },
+    figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+    distance: { minWidth: 68 },
     distanceSkeleton: { width: 56, height: 14, borderRadius: 7, backgroundColor: colors.divider },
     explanationRows: { marginHorizontal: -16 },
     rowNote: { marginTop: 2 },

@@ -29,7 +29,7 @@ const WORDING_BY_PLATFORM: Record<'ios' | 'android', StoreWording> = {
         accessHelp: 'In Health Connect, go to App permissions › Ridgebook and allow Exercise.',
         missingWorkoutsHelp: `Check that the app you record with shares to Health Connect. ${ANDROID_HISTORY_HELP}`,
         missingDataHelp: ANDROID_HISTORY_HELP,
-        routeHelp: 'Health Connect asks about these when you import',
+        routeHelp: 'You’re asked about these when you import',
     },
 };
 

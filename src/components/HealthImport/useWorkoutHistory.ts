@@ -35,10 +35,11 @@ export function useWorkoutHistory({
     useForegroundEffect(() => isPaused || refetch());
 
     const candidates = useMemo(() => data?.pages.flatMap((page) => page.candidates) ?? [], [data]);
+    const visibleError = isFetching ? undefined : error;
     return {
         candidates,
-        isComplete: data !== undefined && !hasNextPage,
-        error: isFetching ? undefined : error,
+        isComplete: data !== undefined && !hasNextPage && !visibleError,
+        error: visibleError,
         retry: hasNextPage ? fetchNextPage : refetch,
     };
 }

@@ -8,7 +8,7 @@ import { useImportWorkoutsTask, type HealthImportResult } from '../../store/heal
 import { useToast } from '../Common/Toast';
 import { usePlaceReview } from '../Suggestions/usePlaceReview';
 
-interface WorkoutImport {
+export interface WorkoutImport {
     isRunning: boolean;
     progress: Progress | null;
     /** The last import's summary, when any of its workouts failed. */
@@ -20,7 +20,7 @@ interface WorkoutImport {
 
 function formatImportedCount({ hikeIds, refusedRouteCount }: HealthImportResult): string {
     const summary = `${formatCount(hikeIds.length, 'hike')} imported`;
-    return refusedRouteCount > 0 ? `${summary}, ${refusedRouteCount} without a route` : summary;
+    return refusedRouteCount > 0 ? `${summary} (${refusedRouteCount} without a route)` : summary;
 }
 
 function formatFailures(result: HealthImportResult): string | null {

@@ -12,14 +12,19 @@ interface WorkoutSelection {
     toggleAll: () => void;
 }
 
-/** "Select all" covers `shownWorkouts`, less those that match a hike or exceed a limit. */
+/** "Select all" covers `shownWorkouts`, less the duplicates and those that exceed a limit. */
 export function useWorkoutSelection(shownWorkouts: WorkoutCandidate[]): WorkoutSelection {
     const { haptics } = useAdapters();
     const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
     const selectableIds = useMemo(
         () =>
             shownWorkouts
-                .filter((workout) => !workout.matchingHikeTitle && !findLimitViolation(workout))
+                .filter(
+                    (workout) =>
+                        !workout.matchingHikeTitle &&
+                        !workout.isDuplicateRecording &&
+                        !findLimitViolation(workout),
+                )
                 .map(({ id }) => id),
         [shownWorkouts],
     );

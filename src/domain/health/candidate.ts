@@ -13,6 +13,8 @@ import type { Workout } from './workout';
 export interface WorkoutCandidate extends Workout {
     /** The title of a hike in the journal that is the same outing, or null. */
     matchingHikeTitle: string | null;
+    /** Set when an earlier workout in the store is the same outing. */
+    isDuplicateRecording?: boolean;
 }
 
 type Timed = Pick<Hike, 'startAt' | 'durationSec'>;
@@ -59,5 +61,18 @@ export function markMatchingHikes(
             )
             .find((hike) => isSameHike(hike, { ...workout, bounds: null }));
         return { ...workout, matchingHikeTitle: match?.title ?? null };
+    });
+}
+
+/** `candidates` is newest first. Duplicates occur when a watch and an app both record a hike. */
+export function markDuplicateRecordings(
+    candidates: readonly WorkoutCandidate[],
+): WorkoutCandidate[] {
+    return candidates.map((candidate, index) => {
+        const olderCandidate = candidates.at(index + 1);
+        const isDuplicateRecording =
+            olderCandidate &&
+            isSameHike({ ...candidate, bounds: null }, { ...olderCandidate, bounds: null });
+        return isDuplicateRecording ? { ...candidate, isDuplicateRecording } : candidate;
     });
 }

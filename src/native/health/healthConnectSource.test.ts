@@ -138,7 +138,7 @@ describe('listing', () => {
     });
 
     test.each([
-        [' Wank loop ', 'Wank loop'],
+        [' Kofel loop ', 'Kofel loop'],
         [' ', null],
     ])('lists the title %p as %p', async (title, expectedTitle) => {
         await openStore({ workouts: [buildWorkout({ title })] });
