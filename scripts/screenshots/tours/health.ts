@@ -70,12 +70,12 @@ export const TOURS: ScreenshotTour[] = [
         scenario: 'health-granted',
         async visitStates(page, capture) {
             await openHike(page, 'Partnachklamm in ice');
-            await pressButton(page, /from Health/);
+            await pressButton(page, 'Add from Health');
             await capture('no-match');
             await pressButton(page, 'Back');
             await pressButton(page, 'Back');
             await openHike(page, 'First walk around the Eibsee');
-            await pressButton(page, /from Health/);
+            await pressButton(page, 'Add from Health');
             await capture('picker');
             await pressButton(page, 'Add route');
             await getText(page, 'Route added').waitFor();

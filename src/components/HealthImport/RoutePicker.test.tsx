@@ -17,7 +17,7 @@ async function openRoutePicker(workouts) {
     const app = await renderAppWithHealth({ workouts }, { context });
     await pressButton(/Ridge loop/);
     await screen.findByText('No route recorded');
-    await pressButton(/^Add.* Health/);
+    await pressButton('Add from Health');
     return { ...app, hike };
 }
 
