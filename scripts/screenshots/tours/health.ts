@@ -21,17 +21,18 @@ function createImportTour(
     };
 }
 
-const SINGLE_STATE_SCENARIOS = [
-    'health-partial',
-    'health-empty',
-    'health-empty-android',
-    'health-walks-only',
-    'health-install',
-    'health-unsupported',
-    'health-no-answer',
-    'health-error',
-    'health-large',
-];
+/** The scenarios that have one state, each with a text that shows that the state is reached. */
+const READY_TEXT_BY_SCENARIO = {
+    'health-partial': 'Select all',
+    'health-empty': 'Open Settings',
+    'health-empty-android': 'Open Settings',
+    'health-walks-only': 'Show walks',
+    'health-install': 'Get Health Connect',
+    'health-unsupported': 'No health app here',
+    'health-no-answer': 'Looking for workouts',
+    'health-error': 'Try again',
+    'health-large': '100 new hikes',
+};
 
 export const TOURS: ScreenshotTour[] = [
     createImportTour('health-granted', async (page, capture) => {
@@ -45,6 +46,7 @@ export const TOURS: ScreenshotTour[] = [
         await capture('imported');
     }),
     createImportTour('health-denied', async (page, capture) => {
+        await getText(page, 'Continue').waitFor();
         await capture('explanation');
         await pressButton(page, 'Continue');
         await capture('screen');
@@ -60,10 +62,14 @@ export const TOURS: ScreenshotTour[] = [
         await toggleRow(page, 1);
         await capture('list');
         await pressButton(page, 'Import 2 workouts');
+        await getText(page, 'Import 1 workout').waitFor();
         await capture('failed');
     }),
-    ...SINGLE_STATE_SCENARIOS.map((scenario) =>
-        createImportTour(scenario, (_page, capture) => capture('screen')),
+    ...Object.entries(READY_TEXT_BY_SCENARIO).map(([scenario, readyText]) =>
+        createImportTour(scenario, async (page, capture) => {
+            await getText(page, readyText).waitFor();
+            await capture('screen');
+        }),
     ),
     {
         name: 'health-route',
@@ -71,11 +77,13 @@ export const TOURS: ScreenshotTour[] = [
         async visitStates(page, capture) {
             await openHike(page, 'Partnachklamm in ice');
             await pressButton(page, 'Add from Health');
+            await getText(page, 'No matching workout').waitFor();
             await capture('no-match');
             await pressButton(page, 'Back');
             await pressButton(page, 'Back');
             await openHike(page, 'First walk around the Eibsee');
             await pressButton(page, 'Add from Health');
+            await getText(page, 'Add route').waitFor();
             await capture('picker');
             await pressButton(page, 'Add route');
             await getText(page, 'Route added').waitFor();

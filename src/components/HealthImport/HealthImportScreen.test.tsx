@@ -183,7 +183,7 @@ describe('loading', () => {
         const workouts = buildDailyWalks(5000, Date.UTC(2026, 0, 1));
         const { healthSource } = await openHealthImport({ workouts });
 
-        await screen.findByRole('radio', { name: 'Walking · 4,900' });
+        await screen.findByRole('heading', { name: '100 new hikes' });
         await findCheckbox(/Nov 2025.* km/);
 
         const requestedIds = healthSource.getWorkoutDistanceM.mock.calls.map(([{ id }]) => id);
@@ -307,9 +307,7 @@ describe('importing', () => {
 
         await pressButton('Import 2 workouts');
 
-        expect(
-            await screen.findByText('1 hike imported. 1 workout couldn’t be imported.'),
-        ).toBeOnTheScreen();
+        expect(await screen.findByText('Couldn’t import 1 of 2 workouts.')).toBeOnTheScreen();
         await screen.findByRole('button', { name: 'Import 1 workout' });
         expect(screen.getByRole('checkbox')).toHaveAccessibleName(/Kofel.*reported an error/);
     });

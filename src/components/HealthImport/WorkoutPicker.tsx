@@ -1,12 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatInteger } from '../../domain/format';
-import {
-    WORKOUT_ACTIVITIES,
-    type HealthMetric,
-    type WorkoutActivity,
-} from '../../domain/health/workout';
+import { formatCount } from '../../domain/format';
+import { type HealthMetric, type WorkoutActivity } from '../../domain/health/workout';
 import { StackHeader } from '../Common/Header';
 import { SectionHeading } from '../Common/Heading';
 import { Screen, ScrollContent } from '../Common/Screen';
@@ -22,7 +18,10 @@ import { useWorkoutImport } from './useWorkoutImport';
 import { useWorkoutSelection } from './useWorkoutSelection';
 import { WorkoutList } from './WorkoutList';
 
-const ACTIVITY_LABELS: Record<WorkoutActivity, string> = { hiking: 'Hiking', walking: 'Walking' };
+const FILTER_OPTIONS = [
+    { value: 'hiking', label: 'Hiking' },
+    { value: 'walking', label: 'Walking' },
+] as const;
 const METRIC_LABELS: Record<HealthMetric, string> = {
     distance: 'distance',
     ascent: 'elevation gain',
@@ -56,10 +55,6 @@ export function WorkoutPicker({
         selection.selectedIds.has(id),
     );
 
-    const filterOptions = WORKOUT_ACTIVITIES.map((value) => ({
-        value,
-        label: `${ACTIVITY_LABELS[value]} · ${formatInteger(newWorkouts[value].length)}`,
-    }));
     const label = selection.isAllSelected ? 'Deselect all' : 'Select all';
     const selectAllAction = { label, accessibilityLabel: label, onPress: selection.toggleAll };
     const listHeader = (
@@ -68,7 +63,10 @@ export function WorkoutPicker({
                 <SettingsNotice message={formatDeniedMetrics(deniedMetrics)} />
             )}
             <SectionHeading
-                title="Not imported yet"
+                title={formatCount(
+                    shownWorkouts.length,
+                    activity === 'hiking' ? 'new hike' : 'new walk',
+                )}
                 action={selection.canSelectAll && !isRunning ? selectAllAction : undefined}
             />
         </>
@@ -93,7 +91,7 @@ export function WorkoutPicker({
             {candidates.length > 0 && (
                 <View style={styles.toolbar}>
                     <SegmentedControl
-                        options={filterOptions}
+                        options={FILTER_OPTIONS}
                         value={activity}
                         onChange={setActivity}
                     />

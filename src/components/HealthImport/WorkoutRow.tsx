@@ -97,7 +97,7 @@ export function WorkoutRow({
                     </View>
                     <AppText variant="bodyBold">{formatDuration(durationSec)}</AppText>
                 </View>
-                <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+                <AppText variant="caption" color="textSecondary">
                     {`${formatTime(startAt)} · ${title}`}
                 </AppText>
                 {note && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { formatCount } from '../../domain/format';
+import { formatCount, formatInteger } from '../../domain/format';
 import type { Workout } from '../../domain/health/workout';
 import type { Progress } from '../../domain/progress';
 import { useImportWorkoutsTask, type HealthImportResult } from '../../store/health.store';
@@ -24,12 +24,11 @@ function formatImportedCount({ hikeIds, refusedRouteCount }: HealthImportResult)
 }
 
 function formatFailures(result: HealthImportResult): string | null {
-    const messages = Object.values(result.failureMessagesByWorkoutId);
-    if (messages.length === 0) {
-        return null;
-    }
-    const failed = `${formatCount(messages.length, 'workout')} couldn’t be imported.`;
-    return result.hikeIds.length > 0 ? `${formatImportedCount(result)}. ${failed}` : failed;
+    const failureCount = Object.keys(result.failureMessagesByWorkoutId).length;
+    const attemptCount = formatCount(failureCount + result.hikeIds.length, 'workout');
+    return failureCount > 0
+        ? `Couldn’t import ${formatInteger(failureCount)} of ${attemptCount}.`
+        : null;
 }
 
 /** Runs an import. It leaves the screen when every workout was stored, and stays otherwise. */

@@ -1,7 +1,6 @@
 import type { RoutePoint } from '../route/types';
 
-export const WORKOUT_ACTIVITIES = ['hiking', 'walking'] as const;
-export type WorkoutActivity = (typeof WORKOUT_ACTIVITIES)[number];
+export type WorkoutActivity = 'hiking' | 'walking';
 
 /** A workout as a health store lists it, without any further query. */
 export interface Workout {
