@@ -52,6 +52,8 @@ async function captureScreenshots(): Promise<void> {
             const page = await browser.openPage({
                 scenario,
                 width: Number(options.width),
+                // The demo journal is seeded in this process's time zone.
+                timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
                 fontScale: Number(options['font-scale']),
                 pixelRatio: Number(options['pixel-ratio']),
             });
