@@ -50,12 +50,12 @@ export const INFO_PLIST_KEYS = [
 ];
 
 export const RUNTIME_DEPENDENCIES = [
-    '@exodus/bytes',
     '@expo-google-fonts/dm-sans',
     '@expo/vector-icons',
     '@googlemaps/polyline-codec',
     '@gorhom/bottom-sheet',
     '@hookform/resolvers',
+    '@kayahr/text-encoding',
     '@kingstinct/react-native-healthkit',
     '@photostructure/tz-lookup',
     '@react-native-async-storage/async-storage',
