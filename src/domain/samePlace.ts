@@ -5,6 +5,9 @@ import { getNameWords } from './placeName';
 /** Sources and hikers put the same place this far apart. */
 export const SAME_PLACE_DISTANCE_M = 500;
 
+/** A place added by hand this near to a gazetteer place of its kind is that place, by any name. */
+const SAME_POSITION_DISTANCE_M = 50;
+
 export interface NamedCoordinate extends Coordinate {
     name: string;
 }
@@ -30,6 +33,14 @@ export function hasSameNameNearby(left: NamedCoordinate, right: NamedCoordinate)
  */
 export function isSamePlace(left: Spot, right: Spot): boolean {
     if (left.providerId !== null && left.providerId === right.providerId) {
+        return true;
+    }
+    const isOneAddedByHand = (left.providerId === null) !== (right.providerId === null);
+    if (
+        isOneAddedByHand &&
+        left.kind === right.kind &&
+        getDistanceM(left, right) <= SAME_POSITION_DISTANCE_M
+    ) {
         return true;
     }
     const isKindCompatible =

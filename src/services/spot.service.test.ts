@@ -22,6 +22,10 @@ test.each([
     ['a renamed and moved place by providerId', { name: 'My peak', lat: 48 }],
     ['a changed providerId by name and distance', { providerId: 'old', lat: 47.503 }],
     ['a name in another spelling', { providerId: null, name: 'grosser hornlekopf' }],
+    [
+        'a place added by hand under another name',
+        { providerId: null, name: 'My peak', lat: 47.5003 },
+    ],
     ['a place of kind "other"', { providerId: null, kind: 'other' }],
 ])('recognises %s', async (_description, fields) => {
     const context = createTestContext();
@@ -31,7 +35,8 @@ test.each([
 
 test.each([
     ['the same name 2 km away', { lat: 47.518 }],
-    ['another name at the same position', { name: 'Kleiner Hörnle-Kopf' }],
+    ['another name 100 m away', { name: 'Kleiner Hörnle-Kopf', lat: 47.5009 }],
+    ['another gazetteer place at the same position', { name: 'Turm', providerId: 'other' }],
     ['a hut with the name of the summit', { kind: 'hut' }],
 ])('does not confuse %s', async (_description, fields) => {
     const context = createTestContext();

@@ -49,7 +49,7 @@ describe('on the hike detail', () => {
 
     test('a near miss is offered as not reached', async () => {
         const app = await openHike(await createJournal());
-        await screen.findByText('Passed 120 m away.');
+        await screen.findByText('Passed 120 m away');
         await pressButton('Add Little Falcon as not reached');
         await screen.findByText('Summit · 1,980 m · not reached');
         expect(await listSavedPlaces(app)).toMatchObject([{ reached: false, visitCount: 1 }]);

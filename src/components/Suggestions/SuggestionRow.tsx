@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { formatAltitude } from '../../domain/format';
 import { formatKindAndAltitude } from '../../domain/placeGroups';
 import type { Suggestion, SuggestionChoice } from '../../domain/suggestion';
 import { useUnits } from '../../store/settings.store';
 import { AppText } from '../Common/AppText';
-import { Chip } from '../Common/Chip';
-import { Icon } from '../Common/Icon';
+import { Chip, ChipGroup } from '../Common/Chip';
+import { Icon, type IconName } from '../Common/Icon';
 import { IconButton } from '../Common/IconButton';
 import { PlaceBadge } from '../Common/PlaceBadge';
 import { useStyles } from './style';
@@ -19,71 +20,87 @@ interface SuggestionRowProps {
     onChoose: (choice: SuggestionChoice) => void;
 }
 
-const CHOICE_LABELS: Record<SuggestionChoice, string> = {
-    reached: 'Added as reached',
-    notReached: 'Added as not reached',
-    dismissed: 'Dismissed for this hike',
+const CHOICES: Record<SuggestionChoice, { label: string; icon: IconName }> = {
+    reached: { label: 'Added as reached', icon: 'check-circle' },
+    notReached: { label: 'Added as not reached', icon: 'link-variant' },
+    dismissed: { label: 'Dismissed for this hike', icon: 'eye-off-outline' },
 };
 
+/** The width, at normal text size, that leaves room for a button beside the text. */
+const MIN_SINGLE_LINE_WIDTH = 360;
+
+function ChoiceButtons({ suggestion, onChoose }: Omit<SuggestionRowProps, 'choice'>): ReactElement {
+    const { spot, reached } = suggestion;
+    return (
+        <ChipGroup>
+            {!reached && (
+                <Chip
+                    isFilled
+                    label="Not reached"
+                    accessibilityLabel={`Add ${spot.name} as not reached`}
+                    onPress={() => onChoose('notReached')}
+                />
+            )}
+            <Chip
+                isOnCard
+                isFilled={reached}
+                label={reached ? 'Yes' : 'I reached it'}
+                accessibilityLabel={`Yes, I reached ${spot.name}`}
+                onPress={() => onChoose('reached')}
+            />
+        </ChipGroup>
+    );
+}
+
+/** The answer replaces the question or the buttons, so the row keeps its height. */
 export function SuggestionRow({ suggestion, choice, onChoose }: SuggestionRowProps): ReactElement {
     const styles = useStyles();
     const units = useUnits();
+    const { width } = useSafeAreaFrame();
+    const { fontScale } = useWindowDimensions();
     const { spot, reached, offsetM } = suggestion;
+    const hasButtonLine = !reached || width / fontScale < MIN_SINGLE_LINE_WIDTH;
     const question = reached
-        ? 'On your route. Did you reach it?'
-        : `Passed ${formatAltitude(offsetM, units)} away.`;
+        ? 'On your route. Reached it?'
+        : `Passed ${formatAltitude(offsetM, units)} away`;
+    const buttons = <ChoiceButtons suggestion={suggestion} onChoose={onChoose} />;
+    const answer = choice && (
+        <AppText aria-live="polite" variant="caption" color="link">
+            {CHOICES[choice].label}
+        </AppText>
+    );
     return (
         <View style={styles.row}>
-            <View style={styles.badge}>
+            <View style={styles.summary}>
                 <PlaceBadge kind={spot.kind} />
-            </View>
-            <View style={styles.content}>
-                <View accessible style={reached ? styles.text : styles.fullWidthText}>
+                <View accessible style={styles.text}>
                     <AppText variant="bodyMedium">{spot.name}</AppText>
                     <AppText variant="caption" color="textSecondary">
                         {formatKindAndAltitude(spot, units)}
                     </AppText>
-                    <AppText variant="caption" color="textSecondary">
-                        {choice ? CHOICE_LABELS[choice] : question}
-                    </AppText>
+                    {answer && !hasButtonLine ? (
+                        answer
+                    ) : (
+                        <AppText variant="caption" color="textSecondary">
+                            {question}
+                        </AppText>
+                    )}
                 </View>
-                {!choice && !reached && (
-                    <Chip
-                        isOnCard
-                        isFilled
-                        label="Not reached"
-                        accessibilityLabel={`Add ${spot.name} as not reached`}
-                        onPress={() => onChoose('notReached')}
-                    />
-                )}
-                {!choice && (
-                    <Chip
-                        isOnCard
-                        isFilled={reached}
-                        label={reached ? 'Yes' : 'I reached it'}
-                        accessibilityLabel={`Yes, I reached ${spot.name}`}
-                        onPress={() => onChoose('reached')}
+                {!choice && !hasButtonLine && buttons}
+                {choice ? (
+                    <View style={styles.answerMark}>
+                        <Icon name={CHOICES[choice].icon} size={24} color="tint" />
+                    </View>
+                ) : (
+                    <IconButton
+                        icon="close"
+                        variant="plain"
+                        accessibilityLabel={`Dismiss ${spot.name}`}
+                        onPress={() => onChoose('dismissed')}
                     />
                 )}
             </View>
-            {choice ? (
-                <View style={styles.answerMark}>
-                    {choice !== 'dismissed' && (
-                        <Icon
-                            name={choice === 'reached' ? 'check-circle' : 'check'}
-                            size={24}
-                            color="tint"
-                        />
-                    )}
-                </View>
-            ) : (
-                <IconButton
-                    icon="close"
-                    variant="plain"
-                    accessibilityLabel={`Dismiss ${spot.name}`}
-                    onPress={() => onChoose('dismissed')}
-                />
-            )}
+            {hasButtonLine && <View style={styles.buttonLine}>{answer ?? buttons}</View>}
         </View>
     );
 }

@@ -2,29 +2,11 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { CARD_GAP, TOUCH_SIZE } from '../../theme/metrics';
 
 export const useStyles = createStyleHook(() => ({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'flex-start',
-        paddingLeft: 16,
-        paddingRight: 2,
-        paddingVertical: 10,
-    },
-    badge: { height: TOUCH_SIZE, justifyContent: 'center', marginRight: CARD_GAP },
-    content: {
-        flex: 1,
-        minHeight: TOUCH_SIZE,
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        columnGap: 6,
-    },
-    text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-    fullWidthText: { width: '100%' },
-    answerMark: {
-        width: TOUCH_SIZE,
-        height: TOUCH_SIZE,
-        alignItems: 'center',
-        justifyContent: 'center',
-    },
+    row: { paddingLeft: 16, paddingRight: 2, paddingVertical: 10 },
+    summary: { flexDirection: 'row', alignItems: 'center' },
+    text: { flex: 1, marginLeft: CARD_GAP, marginRight: 4 },
+    // The margin is the width of the badge and its gap, so the buttons line up with the text.
+    buttonLine: { minHeight: TOUCH_SIZE, marginLeft: 40 + CARD_GAP, justifyContent: 'center' },
+    answerMark: { width: TOUCH_SIZE, alignItems: 'center' },
     hikeHeading: { paddingTop: 16, paddingBottom: 8 },
 }));

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { formatCount } from '../../domain/format';
 import type { Suggestion, SuggestionChoice } from '../../domain/suggestion';
+import { useAdapters } from '../../providers/AdaptersContext';
 import { useAnswerSuggestionsMutation } from '../../store/suggestion.store';
 import { useToast } from '../Common/Toast';
 
@@ -19,10 +20,12 @@ interface SuggestionAnswers {
 /** A choice shows at once, and is taken back when it cannot be stored. */
 export function useSuggestionAnswers(): SuggestionAnswers {
     const toast = useToast();
+    const { haptics } = useAdapters();
     const [answerSuggestions] = useAnswerSuggestionsMutation();
     const [choices, setChoices] = useState(new Map<Suggestion, SuggestionChoice>());
 
     async function submitChoice(items: HikeSuggestion[], choice: SuggestionChoice): Promise<void> {
+        haptics.playSelection();
         const entries = items.map(({ suggestion }) => [suggestion, choice] as const);
         setChoices((current) => new Map([...current, ...entries]));
         const { error } = await answerSuggestions(
@@ -34,12 +37,8 @@ export function useSuggestionAnswers(): SuggestionAnswers {
                 (current) => new Map([...current].filter(([key]) => !failedSuggestions.has(key))),
             );
             toast.showError(error);
-        } else if (choice !== 'dismissed') {
-            const subject =
-                items.length === 1
-                    ? items[0].suggestion.spot.name
-                    : formatCount(items.length, 'place');
-            toast.showSuccess(`${subject} added`);
+        } else if (items.length > 1) {
+            toast.showSuccess(`${formatCount(items.length, 'place')} added`);
         }
     }
 
