@@ -11,7 +11,6 @@ export function FindPlacesRow(): ReactElement {
             <ListRow
                 icon="map-search-outline"
                 title="Find places on my hikes"
-                subtitle="Summits, huts and lakes along your routes"
                 onPress={() => navigation.navigate('PlaceReview', {})}
             />
         </RowGroup>

@@ -22,7 +22,7 @@ export function PlaceReviewScreen({
     const startScan = useCallback(() => void start(hikeIds).then(setOutcome), [start, hikeIds]);
     useEffect(startScan, [startScan]);
 
-    const header = <StackHeader title="Places on your hikes" />;
+    const header = <StackHeader title="Find places" />;
     if (outcome?.status === 'succeeded' && outcome.result.length > 0) {
         return <ReviewList header={header} results={outcome.result} />;
     }

@@ -59,7 +59,8 @@ export function SuggestionRow({ suggestion, choice, onChoose }: SuggestionRowPro
     const { width } = useSafeAreaFrame();
     const { fontScale } = useWindowDimensions();
     const { spot, reached, offsetM } = suggestion;
-    const hasButtonLine = !reached || width / fontScale < MIN_SINGLE_LINE_WIDTH;
+    const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+    const hasButtonLine = !reached || isNarrow;
     const question = reached
         ? 'On your route. Reached it?'
         : `Passed ${formatAltitude(offsetM, units)} away`;
@@ -68,6 +69,18 @@ export function SuggestionRow({ suggestion, choice, onChoose }: SuggestionRowPro
         <AppText aria-live="polite" variant="caption" color="link">
             {CHOICES[choice].label}
         </AppText>
+    );
+    const trailingControl = choice ? (
+        <View style={styles.answerMark}>
+            <Icon name={CHOICES[choice].icon} size={24} color="tint" />
+        </View>
+    ) : (
+        <IconButton
+            icon="close"
+            variant="plain"
+            accessibilityLabel={`Dismiss ${spot.name}`}
+            onPress={() => onChoose('dismissed')}
+        />
     );
     return (
         <View style={styles.row}>
@@ -87,20 +100,14 @@ export function SuggestionRow({ suggestion, choice, onChoose }: SuggestionRowPro
                     )}
                 </View>
                 {!choice && !hasButtonLine && buttons}
-                {choice ? (
-                    <View style={styles.answerMark}>
-                        <Icon name={CHOICES[choice].icon} size={24} color="tint" />
-                    </View>
-                ) : (
-                    <IconButton
-                        icon="close"
-                        variant="plain"
-                        accessibilityLabel={`Dismiss ${spot.name}`}
-                        onPress={() => onChoose('dismissed')}
-                    />
-                )}
+                {!isNarrow && trailingControl}
             </View>
-            {hasButtonLine && <View style={styles.buttonLine}>{answer ?? buttons}</View>}
+            {hasButtonLine && (
+                <View style={styles.buttonLine}>
+                    <View style={styles.buttons}>{answer ?? buttons}</View>
+                    {isNarrow && trailingControl}
+                </View>
+            )}
         </View>
     );
 }

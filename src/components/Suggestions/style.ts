@@ -6,7 +6,13 @@ export const useStyles = createStyleHook(() => ({
     summary: { flexDirection: 'row', alignItems: 'center' },
     text: { flex: 1, marginLeft: CARD_GAP, marginRight: 4 },
     // The margin is the width of the badge and its gap, so the buttons line up with the text.
-    buttonLine: { minHeight: TOUCH_SIZE, marginLeft: 40 + CARD_GAP, justifyContent: 'center' },
+    buttonLine: {
+        minHeight: TOUCH_SIZE,
+        marginLeft: 40 + CARD_GAP,
+        flexDirection: 'row',
+        alignItems: 'center',
+    },
+    buttons: { flex: 1 },
     answerMark: { width: TOUCH_SIZE, alignItems: 'center' },
     hikeHeading: { paddingTop: 16, paddingBottom: 8 },
 }));
