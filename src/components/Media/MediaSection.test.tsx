@@ -1,0 +1,120 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { addHike } from '../../../test/support/builders';
+import {
+    addPhoto,
+    createMediaPicker,
+    createPickedPhoto,
+    createPickedVideo,
+    listSandboxFiles,
+} from '../../../test/support/mediaBuilders';
+import { pressButton, renderApp } from '../../../test/support/renderApp';
+import { createTestContext, type TestContext } from '../../../test/support/testContext';
+import type { Hike } from '../../domain/hike';
+import type { Adapters } from '../../ports/adapters';
+import { MEDIA_DIRECTORY, THUMBNAIL_DIRECTORY } from '../../storage/paths';
+
+let context: TestContext;
+let hike: Hike;
+
+beforeEach(async () => {
+    context = createTestContext();
+    hike = await addHike(context);
+});
+
+async function openHike(overrides: Partial<Adapters> = {}) {
+    const app = await renderApp(context, overrides);
+    await pressButton(/Ridge loop/);
+    return app;
+}
+
+test('shows the added items, and names the one that failed', async () => {
+    const files = [
+        await createPickedVideo(context.sandbox, { name: 'Descent.mov', durationSec: 900 }),
+        await createPickedPhoto(context.sandbox),
+    ];
+    await openHike({ mediaPicker: createMediaPicker(files) });
+
+    await pressButton('Add photos or videos');
+
+    expect(await screen.findByText('Descent.mov')).toBeOnTheScreen();
+    expect(screen.getByText(/longer than 10 minutes/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+});
+
+test('shows "Preparing" until the picker returns, and then its error', async () => {
+    let rejectSelection;
+    const selection = new Promise<never>((_, reject) => (rejectSelection = reject));
+    await openHike({ mediaPicker: { pickMedia: () => selection } });
+
+    await pressButton('Add photos or videos');
+    await screen.findByText('Preparing…');
+    await act(async () => rejectSelection(new Error('Failed to read video')));
+
+    expect(await screen.findByText(/couldn’t prepare this selection/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('stops after the current item on Cancel', async () => {
+    const files = await Promise.all([1, 2, 3].map(() => createPickedPhoto(context.sandbox)));
+    let resumeHashing;
+    const resumption = new Promise((resolve) => (resumeHashing = resolve));
+    await openHike({
+        mediaPicker: createMediaPicker(files),
+        computeSha256: (bytes) => resumption.then(() => context.computeSha256(bytes)),
+    });
+    await pressButton('Add photos or videos');
+    await screen.findByText('Adding 1 of 3');
+
+    await pressButton('Cancel');
+    await act(async () => resumeHashing());
+
+    expect(await screen.findByText('Added 1 item.')).toBeOnTheScreen();
+});
+
+test('asks before leaving while items are being added', async () => {
+    const dialogs = { requestConfirmation: jest.fn(async () => false) };
+    await openHike({ dialogs, mediaPicker: { pickMedia: () => new Promise(() => undefined) } });
+    await pressButton('Add photos or videos');
+
+    await pressButton('Back');
+
+    expect(dialogs.requestConfirmation).toHaveBeenCalledWith(
+        expect.objectContaining({ title: 'Stop adding?' }),
+    );
+    expect(screen.getByText('Preparing…')).toBeOnTheScreen();
+});
+
+test('shows a placeholder for a missing file', async () => {
+    await addPhoto(context, hike);
+    const { fileStore } = context;
+    await fileStore.deleteEntry(fileStore.documentDirectoryUri + MEDIA_DIRECTORY);
+    await fileStore.deleteEntry(fileStore.cacheDirectoryUri + THUMBNAIL_DIRECTORY);
+
+    await openHike();
+
+    expect(await screen.findByTestId('thumbnail-placeholder')).toBeOnTheScreen();
+    expect(screen.queryByTestId('photo-cover')).toBeNull();
+});
+
+test('deletes the files of a deleted hike', async () => {
+    await addPhoto(context, hike);
+    await openHike();
+    await screen.findByTestId('photo-cover');
+
+    await pressButton('More actions');
+    await pressButton(/Delete hike/);
+
+    await screen.findByText('No hikes yet');
+    expect(listSandboxFiles(context.sandbox)).toEqual([]);
+});
+
+test('deletes an orphaned file after the app starts', async () => {
+    const directoryUri = context.fileStore.documentDirectoryUri + MEDIA_DIRECTORY;
+    await context.fileStore.createDirectory(directoryUri);
+    await context.fileStore.appendToFile(`${directoryUri}orphan.jpg`, 'content');
+
+    await renderApp(context);
+
+    await waitFor(() => expect(listSandboxFiles(context.sandbox)).toEqual([]));
+});
