@@ -90,6 +90,14 @@ test('rebuilds a thumbnail after the cache is emptied', async () => {
     expect(await (await openThumbnail(photo, 'small')).metadata()).toMatchObject({ width: 64 });
 });
 
+test('rebuilds a thumbnail that is empty', async () => {
+    const photo = await addPhoto(context, hike);
+    const uri = await loadThumbnail(context, { ...photo, size: 'small' });
+    writeFileSync(context.sandbox.resolvePath(uri!), '');
+
+    expect(await (await openThumbnail(photo, 'small')).metadata()).toMatchObject({ width: 64 });
+});
+
 test('does not decode the original when the thumbnail exists', async () => {
     const photo = await addPhoto(context, hike);
     const resizeImage = jest.spyOn(context.thumbnailRenderer, 'resizeImage');

@@ -43,14 +43,6 @@ async function resizeVideoFrame(
     }
 }
 
-async function findThumbnail(
-    context: ServiceContext,
-    { fileUri, size }: ThumbnailRequest,
-): Promise<string | null> {
-    const thumbnailUri = getThumbnailUri(context, fileUri, size);
-    return (await context.fileStore.getFileSize(thumbnailUri)) ? thumbnailUri : null;
-}
-
 /**
  * Renders `sourceUri` and then moves the result into place, so no thumbnail is ever partial.
  * Returns null when the source is missing or undecodable.
@@ -71,16 +63,18 @@ export async function writeThumbnail(
     if (!renderedUri) {
         return null;
     }
+    const thumbnailUri = getThumbnailUri(context, fileUri, size);
     try {
         await fileStore.createDirectory(getThumbnailDirectoryUri(context, size));
-        const thumbnailUri = getThumbnailUri(context, fileUri, size);
         await fileStore.moveEntry(renderedUri, thumbnailUri);
-        return thumbnailUri;
     } catch (error) {
         await tryDeleteEntry(context, renderedUri);
         // The move also rejects when a concurrent request wrote the same thumbnail first.
-        return (await findThumbnail(context, request)) ?? Promise.reject(error);
+        if (!(await fileStore.getFileSize(thumbnailUri))) {
+            throw error;
+        }
     }
+    return thumbnailUri;
 }
 
 /** Rebuilds a missing thumbnail. Returns null when the original is missing or undecodable. */
@@ -88,8 +82,20 @@ export async function loadThumbnail(
     context: ServiceContext,
     request: ThumbnailRequest,
 ): Promise<string | null> {
-    const originalUri = context.fileStore.documentDirectoryUri + request.fileUri;
-    return (await findThumbnail(context, request)) ?? writeThumbnail(context, originalUri, request);
+    const thumbnailUri = getThumbnailUri(context, request.fileUri, request.size);
+    const sizeBytes = await context.fileStore.getFileSize(thumbnailUri);
+    if (sizeBytes) {
+        return thumbnailUri;
+    }
+    if (sizeBytes === 0) {
+        // A power loss can leave a renamed file empty.
+        await context.fileStore.deleteEntry(thumbnailUri);
+    }
+    return writeThumbnail(
+        context,
+        context.fileStore.documentDirectoryUri + request.fileUri,
+        request,
+    );
 }
 
 /** Returns the small thumbnail of each item, in order. */

@@ -14,13 +14,10 @@ async function addFiles(page: Page, filePaths: string[]) {
 }
 
 function getImageWidth(tile: Locator) {
-    return tile
-        .locator('img')
-        .last()
-        .evaluate(async (image: HTMLImageElement) => {
-            await image.decode();
-            return image.naturalWidth;
-        });
+    const image = tile.locator('img').last();
+    return image.evaluate((element: HTMLImageElement) =>
+        element.decode().then(() => element.naturalWidth),
+    );
 }
 
 async function openViewer() {

@@ -30,30 +30,31 @@ export async function writeExternalPhoto(
     return writeExternalFile(name, await sharp(jpeg).withExif(exif).jpeg().toBuffer());
 }
 
-/** Records a pan over a demo picture in the browser, writes it to disk and returns its path. */
+/** Runs in the page, so it uses no syntax for which Babel adds a helper. Returns a data URL. */
+function recordPicture(input: { pictureUrl: string; durationMs: number }): Promise<string> {
+    const picture = Object.assign(new Image(), { src: input.pictureUrl });
+    const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 360 });
+    const context = canvas.getContext('2d')!;
+    const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
+    const reader = new FileReader();
+    recorder.addEventListener('dataavailable', (event) => reader.readAsDataURL(event.data));
+    picture.addEventListener('load', () => {
+        recorder.start();
+        const intervalId = setInterval(() => context.drawImage(picture, 0, 0, 640, 480), 100);
+        setTimeout(() => {
+            clearInterval(intervalId);
+            recorder.stop();
+        }, input.durationMs);
+    });
+    return new Promise((resolve) =>
+        reader.addEventListener('load', () => resolve(String(reader.result))),
+    );
+}
+
+/** Records a demo picture in the browser, writes the video to disk and returns its path. */
 export async function writeExternalVideo(page: Page, name: string): Promise<string> {
     const { jpeg } = await getDemoPicture(4, 'lake');
-    const bytes = await page.evaluate(
-        async ({ jpegBytes, durationMs }) => {
-            const picture = await createImageBitmap(new Blob([new Uint8Array(jpegBytes)]));
-            const canvas = Object.assign(document.createElement('canvas'), {
-                width: 640,
-                height: 360,
-            });
-            const context = canvas.getContext('2d')!;
-            const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
-            const recording = new Promise<BlobEvent>((resolve) =>
-                recorder.addEventListener('dataavailable', resolve),
-            );
-            recorder.start();
-            for (let timeMs = 0; timeMs < durationMs; timeMs += 100) {
-                context.drawImage(picture, -timeMs / 25, 0, 720, 480);
-                await new Promise((resolve) => setTimeout(resolve, 100));
-            }
-            recorder.stop();
-            return [...new Uint8Array(await (await recording).data.arrayBuffer())];
-        },
-        { jpegBytes: [...jpeg], durationMs: RECORDING_MS },
-    );
-    return writeExternalFile(name, new Uint8Array(bytes));
+    const pictureUrl = `data:image/jpeg;base64,${Buffer.from(jpeg).toString('base64')}`;
+    const videoUrl = await page.evaluate(recordPicture, { pictureUrl, durationMs: RECORDING_MS });
+    return writeExternalFile(name, Buffer.from(videoUrl.split('base64,')[1], 'base64'));
 }

@@ -20,11 +20,10 @@ function FallbackCover({ overview: { hike, outline } }: HikeCoverProps): ReactEl
 
 function PhotoCover({ cover, overview }: HikeCoverProps & { cover: Media }): ReactElement {
     const uri = useThumbnailUri(cover, 'large');
-    // A video's poster frame is drawn as a photo, because tapping the cover does not play it.
     return uri === null ? (
         <FallbackCover overview={overview} />
     ) : (
-        <Thumbnail testID="photo-cover" uri={uri} type="photo" />
+        <Thumbnail testID="photo-cover" uri={uri} />
     );
 }
 

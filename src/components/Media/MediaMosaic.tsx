@@ -51,6 +51,7 @@ export function MediaMosaic({ mediaItems, coverId }: MediaMosaicProps): ReactEle
                 {hasMore ? (
                     <MediaTile
                         media={third}
+                        isBackground
                         accessibilityLabel={`See all ${formatMediaCount(mediaItems)}`}
                         onPress={() => navigation.navigate('MediaGrid', { hikeId })}
                         style={styles.fill}

@@ -1,9 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addHike } from '../../../test/support/builders';
 import {
     addPhoto,
-    createMediaPicker,
     createPickedPhoto,
     createPickedVideo,
     listSandboxFiles,
@@ -11,7 +10,9 @@ import {
 import { pressButton, renderApp } from '../../../test/support/renderApp';
 import { createTestContext, type TestContext } from '../../../test/support/testContext';
 import type { Hike } from '../../domain/hike';
+import type { PickedMedia } from '../../domain/media';
 import type { Adapters } from '../../ports/adapters';
+import type { MediaPicker } from '../../ports/mediaPicker';
 import { MEDIA_DIRECTORY, THUMBNAIL_DIRECTORY } from '../../storage/paths';
 
 let context: TestContext;
@@ -28,14 +29,26 @@ async function openHike(overrides: Partial<Adapters> = {}) {
     return app;
 }
 
-test('shows the added items, and names the one that failed', async () => {
-    const files = [
-        await createPickedVideo(context.sandbox, { name: 'Descent.mov', durationSec: 900 }),
-        await createPickedPhoto(context.sandbox),
-    ];
-    await openHike({ mediaPicker: createMediaPicker(files) });
+/** Does not wait for the import, which `pressButton` would. */
+async function startAdding() {
+    fireEvent.press(await screen.findByRole('button', { name: 'Add photos or videos' }));
+}
 
-    await pressButton('Add photos or videos');
+/** Creates the files when the picker opens, because a start deletes the picker's earlier copies. */
+function createLazyPicker(createFiles: () => Promise<PickedMedia>[]): MediaPicker {
+    return {
+        pickMedia: async () => ({ files: await Promise.all(createFiles()), unsupportedNames: [] }),
+    };
+}
+
+test('shows the added items, and names the one that failed', async () => {
+    const mediaPicker = createLazyPicker(() => [
+        createPickedVideo(context.sandbox, { name: 'Descent.mov', durationSec: 900 }),
+        createPickedPhoto(context.sandbox),
+    ]);
+    await openHike({ mediaPicker });
+
+    await startAdding();
 
     expect(await screen.findByText('Descent.mov')).toBeOnTheScreen();
     expect(screen.getByText(/longer than 10 minutes/)).toBeOnTheScreen();
@@ -47,7 +60,7 @@ test('shows "Preparing" until the picker returns, and then its error', async () 
     const selection = new Promise<never>((_, reject) => (rejectSelection = reject));
     await openHike({ mediaPicker: { pickMedia: () => selection } });
 
-    await pressButton('Add photos or videos');
+    await startAdding();
     await screen.findByText('Preparing…');
     await act(async () => rejectSelection(new Error('Failed to read video')));
 
@@ -56,14 +69,15 @@ test('shows "Preparing" until the picker returns, and then its error', async () 
 });
 
 test('stops after the current item on Cancel', async () => {
-    const files = await Promise.all([1, 2, 3].map(() => createPickedPhoto(context.sandbox)));
     let resumeHashing;
     const resumption = new Promise((resolve) => (resumeHashing = resolve));
     await openHike({
-        mediaPicker: createMediaPicker(files),
+        mediaPicker: createLazyPicker(() =>
+            [1, 2, 3].map(() => createPickedPhoto(context.sandbox)),
+        ),
         computeSha256: (bytes) => resumption.then(() => context.computeSha256(bytes)),
     });
-    await pressButton('Add photos or videos');
+    await startAdding();
     await screen.findByText('Adding 1 of 3');
 
     await pressButton('Cancel');
@@ -75,7 +89,7 @@ test('stops after the current item on Cancel', async () => {
 test('asks before leaving while items are being added', async () => {
     const dialogs = { requestConfirmation: jest.fn(async () => false) };
     await openHike({ dialogs, mediaPicker: { pickMedia: () => new Promise(() => undefined) } });
-    await pressButton('Add photos or videos');
+    await startAdding();
 
     await pressButton('Back');
 

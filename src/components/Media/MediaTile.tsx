@@ -13,6 +13,8 @@ import { Thumbnail } from './Thumbnail';
 interface MediaTileProps extends Omit<ComponentProps<typeof Touchable>, 'children'> {
     media: Media;
     size?: ThumbnailSize;
+    /** Leaves out the icon and the duration, for a tile that is only the background of a label. */
+    isBackground?: boolean;
     /** Drawn over the thumbnail. */
     children?: ReactNode;
 }
@@ -37,6 +39,7 @@ export function TileBadge({
 export function MediaTile({
     media,
     size = 'small',
+    isBackground,
     children,
     ...touchableProps
 }: MediaTileProps): ReactElement {
@@ -44,8 +47,8 @@ export function MediaTile({
     const uri = useThumbnailUri(media, size);
     return (
         <Touchable {...touchableProps}>
-            <Thumbnail uri={uri} type={media.type} />
-            {media.durationSec !== null && (
+            <Thumbnail uri={uri} type={isBackground ? undefined : media.type} />
+            {!isBackground && media.durationSec !== null && (
                 <TileBadge
                     text={formatVideoDuration(media.durationSec)}
                     style={styles.durationBadge}

@@ -9,11 +9,12 @@ import { useStyles } from './style';
 interface ThumbnailProps {
     /** Undefined while it loads, and null when there is none. */
     uri: string | null | undefined;
-    type: Media['type'];
+    /** Selects the icon: a play badge, or a photo's placeholder. Without it there is no icon. */
+    type?: Media['type'];
     testID?: string;
 }
 
-/** Fills its parent. A video has a play badge, and a photo that cannot be shown a placeholder. */
+/** Fills its parent. */
 export function Thumbnail({ uri, type, testID = 'thumbnail' }: ThumbnailProps): ReactElement {
     const styles = useStyles();
     const [failedUri, setFailedUri] = useState<string | null>(null);

@@ -34,7 +34,7 @@ export function buildShareConfirmation({ type, lat }: Media): Confirmation {
     const verb = lat === null ? 'can hold' : 'holds';
     return {
         title: `Share this ${type}?`,
-        message: `The original file is shared, and it ${verb} the location and time it was taken. Anyone who receives it can read them.`,
+        message: `The original file ${verb} the location where it was taken. Anyone who receives it can see that location.`,
         confirmLabel: 'Share',
     };
 }

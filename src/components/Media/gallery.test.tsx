@@ -121,6 +121,14 @@ describe('viewer', () => {
         expect(adapters.fileSharer.shareFile).not.toHaveBeenCalled();
     });
 
+    test('stays open on the same item when the deletion is declined', async () => {
+        await openViewer(/^Photo 2,/, { dialogs: { requestConfirmation: async () => false } });
+
+        await pressButton('Delete');
+
+        expect(screen.getByText('2 of 4')).toBeOnTheScreen();
+    });
+
     test('stops a video that is swiped away', async () => {
         await openViewer(/^Video 4,/);
         await screen.findByTestId('video-player');
@@ -143,6 +151,18 @@ describe('viewer', () => {
         await act(async () => screen.getByTestId('video-player').props.onError());
 
         expect(screen.getByText('This video can’t be shown')).toBeOnTheScreen();
+    });
+
+    test('closes after the only item is deleted', async () => {
+        await openViewer(/^Photo 1,/);
+        for (const counter of ['1 of 3', '1 of 2', '1 of 1']) {
+            await pressButton('Delete');
+            await screen.findByText(counter);
+        }
+
+        await pressButton('Delete');
+
+        expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
     });
 
     test('shows the previous item after the last one is deleted', async () => {

@@ -77,7 +77,7 @@ export function MediaBatchScreen({ navigation }: RootScreenProps<'MediaBatch'>):
                     ) : (
                         <MessageCard
                             icon="check"
-                            title="Your hikes have their photos"
+                            title="Finished"
                             message={formatImportCounts(state.summary)}
                         >
                             <Button label="Done" onPress={navigation.goBack} />

@@ -85,7 +85,7 @@ export function MediaPager({ mediaItems, initialMediaId, onClose }: MediaPagerPr
                 <ViewerPhoto
                     media={media}
                     accessibilityLabel={formatMediaLabel(media, mediaIndex)}
-                    isFullResolution={media.id === zoomedId}
+                    isZoomed={media.id === zoomedId}
                 />
             </ZoomableView>
         );

@@ -32,14 +32,13 @@ function UnavailableNotice({ type }: Pick<Media, 'type'>): ReactElement {
 interface ViewerPhotoProps {
     media: Media;
     accessibilityLabel: string;
-    /** False decodes only as many pixels as the screen has. */
-    isFullResolution: boolean;
+    isZoomed: boolean;
 }
 
 export function ViewerPhoto({
     media,
     accessibilityLabel,
-    isFullResolution,
+    isZoomed,
 }: ViewerPhotoProps): ReactElement {
     const styles = useStyles();
     const { fileStore } = useAdapters();
@@ -48,19 +47,30 @@ export function ViewerPhoto({
     if (hasFailed) {
         return <UnavailableNotice type="photo" />;
     }
+    const source = { uri: fileStore.documentDirectoryUri + media.fileUri };
     return (
-        <Image
-            accessible
-            accessibilityLabel={accessibilityLabel}
-            source={{ uri: fileStore.documentDirectoryUri + media.fileUri }}
-            placeholder={thumbnailUri ? { uri: thumbnailUri } : null}
-            contentFit="contain"
-            placeholderContentFit="contain"
-            cachePolicy="none"
-            allowDownscaling={!isFullResolution}
-            onError={() => setHasFailed(true)}
-            style={styles.fill}
-        />
+        <View style={styles.fill}>
+            <Image
+                accessible
+                accessibilityLabel={accessibilityLabel}
+                source={source}
+                placeholder={thumbnailUri ? { uri: thumbnailUri } : null}
+                contentFit="contain"
+                placeholderContentFit="contain"
+                cachePolicy="none"
+                onError={() => setHasFailed(true)}
+                style={styles.fill}
+            />
+            {isZoomed && (
+                <Image
+                    aria-hidden
+                    source={source}
+                    contentFit="contain"
+                    cachePolicy="none"
+                    style={styles.detailLayer}
+                />
+            )}
+        </View>
     );
 }
 

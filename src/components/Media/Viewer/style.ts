@@ -11,6 +11,16 @@ export const useStyles = createStyleHook((colors) => ({
     screen: { flex: 1, backgroundColor: colors.viewerBackground },
     page: { overflow: 'hidden' },
     overlay: { ...StyleSheet.absoluteFill, ...centered },
+    // An image is decoded at the size of its layout, so this one has 2.5 times the page's pixels
+    // along each edge. Decoding a whole 50-megapixel original would exceed Android's bitmap limit.
+    detailLayer: {
+        position: 'absolute',
+        top: '-75%',
+        left: '-75%',
+        width: '250%',
+        height: '250%',
+        transform: [{ scale: 0.4 }],
+    },
     playButton: {
         ...centered,
         width: 72,
