@@ -48,7 +48,7 @@ function GridCell({ isCover, isSelected, ...tileProps }: GridCellProps): ReactEl
                 style={styles.gridTile}
             >
                 {isSelected && <View style={[styles.overlay, styles.dimmed]} />}
-                {isCover && <TileBadge text="Cover" style={styles.coverBadge} />}
+                {isCover && !isCheckbox && <TileBadge text="Cover" style={styles.coverBadge} />}
                 {isCheckbox && (
                     <View style={[styles.selectionMark, isSelected && styles.selectedMark]}>
                         {isSelected && <Icon name="check-bold" size={16} color="slate" />}

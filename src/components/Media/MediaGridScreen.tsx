@@ -49,9 +49,9 @@ export function MediaGridScreen({ route, navigation }: RootScreenProps<'MediaGri
 
     const header = selectedIds ? (
         <StackHeader title={`${selectedItems.length} selected`} isCancellable onBack={endSelection}>
-            <Button
-                variant="link"
-                label={isAllSelected ? 'Clear' : 'Select all'}
+            <IconButton
+                icon={isAllSelected ? 'select-off' : 'select-all'}
+                accessibilityLabel={isAllSelected ? 'Clear selection' : 'Select all'}
                 onPress={() =>
                     setSelectedIds(new Set(isAllSelected ? [] : mediaItems.map(({ id }) => id)))
                 }
@@ -61,9 +61,9 @@ export function MediaGridScreen({ route, navigation }: RootScreenProps<'MediaGri
         <StackHeader title="Gallery">
             {mediaItems.length > 0 && (
                 <>
-                    <Button
-                        variant="link"
-                        label="Select"
+                    <IconButton
+                        icon="check-circle-outline"
+                        accessibilityLabel="Select"
                         onPress={() => setSelectedIds(new Set())}
                     />
                     <IconButton

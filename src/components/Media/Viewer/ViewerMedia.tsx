@@ -22,7 +22,11 @@ function UnavailableNotice({ type }: Pick<Media, 'type'>): ReactElement {
             <AppText variant="heading" color="onSlate" style={styles.centeredText}>
                 This {type} can’t be shown
             </AppText>
-            <AppText color="onSlateSecondary" style={styles.centeredText}>
+            <AppText
+                color="onSlateSecondary"
+                maxFontSizeMultiplier={1.5}
+                style={styles.centeredText}
+            >
                 Its file is missing or damaged. Delete it and add it again, or restore a backup.
             </AppText>
         </View>

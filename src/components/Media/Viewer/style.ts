@@ -50,6 +50,13 @@ export const useStyles = createStyleHook((colors) => ({
         paddingHorizontal: 4,
         backgroundColor: colors.scrim,
     },
-    action: { ...centered, flexGrow: 1, minHeight: TOUCH_SIZE + 8, gap: 2 },
+    action: {
+        ...centered,
+        flexGrow: 1,
+        flexShrink: 1,
+        paddingHorizontal: 2,
+        minHeight: TOUCH_SIZE + 8,
+        gap: 2,
+    },
     stepButton: { ...centered, width: TOUCH_SIZE, minHeight: TOUCH_SIZE + 8 },
 }));
