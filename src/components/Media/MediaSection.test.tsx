@@ -50,8 +50,8 @@ test('shows the added items, and names the one that failed', async () => {
 
     await startAdding();
 
-    expect(await screen.findByText('Descent.mov')).toBeOnTheScreen();
-    expect(screen.getByText(/longer than 10 minutes/)).toBeOnTheScreen();
+    expect(await screen.findByText(/longer than 10 minutes/)).toBeOnTheScreen();
+    expect(screen.getByText('Descent.mov')).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
 });
 
