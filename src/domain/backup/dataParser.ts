@@ -8,7 +8,7 @@ export type DataItem =
     | { type: 'property'; name: string; value: unknown }
     | { type: 'element'; name: string; index: number; value: unknown };
 
-export interface DataParser {
+interface DataParser {
     /** Returns the items that this chunk completes. A chunk may end inside a character. */
     parseChunk(chunk: Uint8Array): DataItem[];
     /** Throws when the document is incomplete. */

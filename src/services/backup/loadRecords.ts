@@ -25,7 +25,7 @@ interface RecordSource {
     mediaDirectoryUri: string;
 }
 
-export interface LoadedBackup {
+interface LoadedBackup {
     header: BackupHeader;
     /** The media whose file was already missing when the backup was made. */
     lostMediaCount: number;

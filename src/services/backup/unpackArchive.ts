@@ -14,7 +14,7 @@ import { getWrittenFraction, requireFreeSpace, runNativeStep } from './steps';
 /** "PK", the first bytes of every zip archive. */
 const ZIP_SIGNATURE = [0x50, 0x4b];
 
-export interface UnpackedArchive {
+interface UnpackedArchive {
     dataUri: string;
     /** Null when the archive has no media files. */
     mediaDirectoryUri: string | null;

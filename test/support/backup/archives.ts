@@ -9,7 +9,7 @@ import { commitRestore, stageRestore } from '../../../src/services/restore.servi
 import { openFileStoreDirectory } from '../fileStoreDirectory';
 import { createPickedFile, type TestContext } from '../testContext';
 
-export type ArchiveFiles = Record<string, Buffer | string>;
+type ArchiveFiles = Record<string, Buffer | string>;
 
 export function getSavedDirectoryUri({ sandbox }: Pick<TestContext, 'sandbox'>): string {
     return `${sandbox.rootUri}external/saved/`;
