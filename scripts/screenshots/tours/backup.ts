@@ -74,7 +74,7 @@ export const TOURS: ScreenshotTour[] = [
             await capture('gpx-all');
             await page.getByRole('radio', { name: 'One hike' }).click();
             await capture('gpx-list');
-            await getField(page, 'Search hikes with a route').fill('kilimanjaro');
+            await getField(page, 'Search your routes').fill('kilimanjaro');
             await capture('gpx-no-match');
             await pressButton(page, 'Clear search');
             await page.getByRole('button', { name: / km$/ }).first().click();

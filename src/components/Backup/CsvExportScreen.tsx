@@ -56,7 +56,7 @@ function CsvExportForm({ hikes }: { hikes: ExportableHike[] }): ReactElement {
 export function CsvExportScreen(): ReactElement {
     return (
         <ExportFrame
-            title="Export CSV summary"
+            title="Export as CSV"
             renderContent={(hikes) => <CsvExportForm hikes={hikes} />}
         />
     );

@@ -58,7 +58,7 @@ export function ExportHikeList({ hikes, onSelect }: ExportHikeListProps): ReactE
             ListHeaderComponent={
                 <View style={styles.searchField}>
                     <SearchField
-                        placeholder="Search hikes with a route"
+                        placeholder="Search your routes"
                         value={searchText}
                         onChangeText={setSearchText}
                     />
