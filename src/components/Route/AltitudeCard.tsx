@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatAltitude, formatDistance } from '../../domain/format';
+import { formatAltitude } from '../../domain/format';
+import { formatPosition } from '../../domain/insights/formatInsights';
 import { useUnits } from '../../store/settings.store';
 import { InsightCard, InsightRow, type InsightsProps } from './InsightCard';
 
@@ -15,13 +16,13 @@ export function AltitudeCard({ insights: { altitudeRange } }: InsightsProps): Re
             <InsightRow
                 icon="arrow-collapse-up"
                 title="Highest point"
-                subtitle={`At ${formatDistance(highest.distanceM, units)}`}
+                subtitle={`At ${formatPosition(highest.distanceM, units)}`}
                 value={formatAltitude(highest.altM, units)}
             />
             <InsightRow
                 icon="arrow-collapse-down"
                 title="Lowest point"
-                subtitle={`At ${formatDistance(lowest.distanceM, units)}`}
+                subtitle={`At ${formatPosition(lowest.distanceM, units)}`}
                 value={formatAltitude(lowest.altM, units)}
             />
         </InsightCard>

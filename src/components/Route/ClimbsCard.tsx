@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 
 import { formatAltitude, formatDistance, formatDuration } from '../../domain/format';
-import { formatGrade, formatRise } from '../../domain/insights/formatInsights';
+import { formatGrade, formatPosition, formatRise } from '../../domain/insights/formatInsights';
 import { getGradeBand } from '../../domain/insights/grade';
 import { useUnits } from '../../store/settings.store';
 import { GRADE_COLORS } from './gradeColors';
@@ -24,7 +24,7 @@ export function ClimbsCard({
                     iconColor={GRADE_COLORS[getGradeBand(grade)]}
                     title={`${formatDistance(lengthM, units)} at ${formatGrade(grade)}`}
                     subtitle={compact([
-                        `From ${formatDistance(startM, units)}`,
+                        `From ${formatPosition(startM, units)}`,
                         movingTimeSec && formatDuration(movingTimeSec),
                     ]).join(' · ')}
                     value={formatRise(gainM, units)}

@@ -17,6 +17,8 @@ import type { RouteCursor } from './routeCursor';
 
 /** In points. It is well above a marker's size, so that photos leave the route visible. */
 const PHOTO_CLUSTER_RADIUS = 96;
+/** Per zoom level. Rounding keeps the markers as they are while the map is only panned. */
+const ZOOM_STEP_COUNT = 4;
 
 interface RouteMapProps extends Pick<MapViewProps, 'isInteractive' | 'insets' | 'mapType'> {
     insights: RouteInsights;
@@ -36,16 +38,14 @@ export function RouteMap({
     const navigation = useNavigation();
     const { haptics } = useAdapters();
     const [zoom, setZoom] = useState<number | null>(null);
+    const metersPerPoint = zoom === null ? 0 : getMetersPerPoint(track.lats[0], zoom);
 
     const clusters = useMemo(
         () =>
-            zoom === null
-                ? []
-                : clusterMediaOnMap(
-                      mediaPositions,
-                      PHOTO_CLUSTER_RADIUS * getMetersPerPoint(track.lats[0], zoom),
-                  ),
-        [mediaPositions, track, zoom],
+            metersPerPoint > 0
+                ? clusterMediaOnMap(mediaPositions, PHOTO_CLUSTER_RADIUS * metersPerPoint)
+                : [],
+        [mediaPositions, metersPerPoint],
     );
     const thumbnailUris = useThumbnailUris(clusters.map((cluster) => cluster.media));
     const lines = useMemo(() => [{ id: hike.id, segments: line.segments }], [hike.id, line]);
@@ -60,8 +60,8 @@ export function RouteMap({
             },
             accessibilityLabel: formatMediaCluster(cluster, units),
         }));
-        return [...photoMarkers, ...buildRouteMarkers(insights, units)];
-    }, [clusters, thumbnailUris, insights, units]);
+        return buildRouteMarkers(insights, photoMarkers, units, metersPerPoint);
+    }, [clusters, thumbnailUris, insights, units, metersPerPoint]);
 
     function handlePress(coordinate: Coordinate, toleranceM: number): void {
         const distanceM = findDistanceAlongTrack(track, coordinate, toleranceM);
@@ -91,7 +91,9 @@ export function RouteMap({
             cursor={cursor.coordinate}
             onPress={handlePress}
             onMarkerPress={handleMarkerPress}
-            onViewportChange={(viewport) => setZoom(Math.round(viewport.zoom * 2) / 2)}
+            onViewportChange={(viewport) =>
+                setZoom(Math.round(viewport.zoom * ZOOM_STEP_COUNT) / ZOOM_STEP_COUNT)
+            }
         />
     );
 }

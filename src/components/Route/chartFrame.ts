@@ -11,14 +11,16 @@ export interface ChartFrame {
 }
 
 /** A generous mean advance of a digit, as a fraction of the font size. */
-const CHARACTER_WIDTH = 0.58;
+const CHARACTER_WIDTH = 0.56;
+/** Fits "1,000" and "10:00", so that the plot stays in place when the chart is switched. */
+const MIN_LABEL_LENGTH = 5;
 
 export function buildChartFrame(
     { xAxis, yAxis }: Chart,
     width: number,
     fontSize: number,
 ): ChartFrame {
-    const labelLength = Math.max(3, ...yAxis.ticks.map((tick) => tick.label.length));
+    const labelLength = Math.max(MIN_LABEL_LENGTH, ...yAxis.ticks.map((tick) => tick.label.length));
     const padding = {
         top: 20,
         bottom: fontSize + 11,

@@ -47,7 +47,6 @@ export const useStyles = createStyleHook((colors) => ({
     bar: { height: 12, minWidth: 12, borderRadius: 6, backgroundColor: colors.tint },
     filledTrack: { height: 12, borderRadius: 6, backgroundColor: colors.background },
     footer: { marginVertical: -8 },
-    halfWidthStat: { minWidth: '45%' },
     item: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
     itemText: {
         flex: 1,

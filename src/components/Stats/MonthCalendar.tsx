@@ -9,7 +9,7 @@ import { AppText } from '../Common/AppText';
 import { Touchable } from '../Common/Touchable';
 import { useStyles } from './style';
 
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.3;
 
 interface DayCellProps {
     day: CalendarDay | null;

@@ -43,7 +43,7 @@ export const useStyles = createStyleHook((colors) => ({
     headline: {
         flexDirection: 'row',
         flexWrap: 'wrap',
-        alignItems: 'flex-start',
+        alignItems: 'flex-start', justifyContent: 'space-between',
         columnGap: 8,
         rowGap: 8,
     },
@@ -55,9 +55,9 @@ export const useStyles = createStyleHook((colors) => ({
         borderRadius: 14,
         backgroundColor: colors.mint,
     },
-    totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: CARD_GAP, rowGap: CARD_GAP },
+    totals: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: CARD_GAP, marginRight: -8 },
     total: { minWidth: 0 },
-    halfWidthTotal: { minWidth: '45%' },
+    halfWidthTotal: { minWidth: '50%' },
 
     chartBody: { padding: 16, paddingTop: 12, paddingBottom: 12, gap: 4 },
     barChart: { height: BAR_CHART_HEIGHT, marginHorizontal: -BAR_CHART_INSET },

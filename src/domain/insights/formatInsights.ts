@@ -22,6 +22,14 @@ export function formatRise(riseM: number, units: UnitSystem): string {
     return addSign(riseM, formatAltitude(Math.abs(riseM), units));
 }
 
+/** A shorter distance would read as 0.0 mi. */
+const START_RADIUS_M = 81;
+
+/** "5.4 km" or "the start" */
+export function formatPosition(distanceM: number, units: UnitSystem): string {
+    return distanceM < START_RADIUS_M ? 'the start' : formatDistance(distanceM, units);
+}
+
 /** "Photo at 5.4 km" or "3 photos and videos at 5.4 km" */
 export function formatMediaCluster(
     { media, mediaCount, distanceM }: MediaCluster,
@@ -29,5 +37,5 @@ export function formatMediaCluster(
 ): string {
     const singular = media.type === 'video' ? 'Video' : 'Photo';
     const subject = mediaCount > 1 ? `${mediaCount} photos and videos` : singular;
-    return `${subject} at ${formatDistance(distanceM, units)}`;
+    return `${subject} at ${formatPosition(distanceM, units)}`;
 }

@@ -1,11 +1,19 @@
-import { buildLegTrack } from '../../../test/support/routeLegs';
+import { buildLegTrack, getLegCoordinate } from '../../../test/support/routeLegs';
+import { getBounds, getDistanceM } from '../geo';
 import { buildRouteMarkers } from './markers';
 
-function listLabels(legs, units) {
+const METERS_PER_POINT = 10;
+
+function buildMarkers(legs, { units = 'metric', places = [], photoMarkers = [] } = {}) {
     const track = buildLegTrack(legs, { stepSec: 100 });
-    return buildRouteMarkers({ track, places: [] }, units).map(
-        (marker) => marker.accessibilityLabel,
-    );
+    const line = {
+        bounds: getBounds([getLegCoordinate(0), getLegCoordinate(legs[0]?.lengthM ?? 0)]),
+    };
+    return buildRouteMarkers({ track, line, places }, photoMarkers, units, METERS_PER_POINT);
+}
+
+function listLabels(legs, units) {
+    return buildMarkers(legs, { units }).map((marker) => marker.accessibilityLabel);
 }
 
 test.each([
@@ -23,4 +31,26 @@ test('a 500 km route has about ten markers', () => {
 
 test('a single point has only a start marker', () => {
     expect(listLabels([], 'metric')).toEqual(['Start']);
+});
+
+test('the end of a loop moves aside from the start', () => {
+    const markers = buildMarkers([{ lengthM: 2000 }, { lengthM: -2000, durationSec: 2000 }]);
+
+    const [end, start] = markers.slice(-2);
+    expect(getDistanceM(start.coordinate, end.coordinate) / METERS_PER_POINT).toBeCloseTo(11, 0);
+});
+
+test('only a photo that a place would cover moves aside', () => {
+    const places = [{ place: { id: 'summit', name: 'North Peak', ...getLegCoordinate(3000) } }];
+    const photoMarkers = [1000, 3000].map((eastM) => ({
+        id: 'photo',
+        coordinate: getLegCoordinate(eastM),
+    }));
+
+    const markers = buildMarkers([{ lengthM: 4000 }], { places, photoMarkers });
+
+    const distancesM = markers
+        .filter(({ id }) => id === 'photo')
+        .map(({ coordinate }) => Math.round(getDistanceM(getLegCoordinate(0), coordinate)));
+    expect(distancesM).toEqual([1000, 2620]);
 });

@@ -1,6 +1,8 @@
 import { tickStep } from 'd3-array';
 
 import { formatQuantity } from '../format';
+import { getDistanceM, unwrapLongitude, type Coordinate } from '../geo';
+import { getBoundsCenter } from '../map/bounds';
 import type { MapMarker } from '../map/types';
 import type { UnitSystem } from '../settings';
 import { DISTANCE_UNITS } from '../units';
@@ -9,13 +11,16 @@ import { getCoordinateAt, type Track } from './track';
 
 const DISTANCE_MARKER_COUNT = 8;
 /** A marker within this fraction of a step from the end would cover the end marker. */
-const END_CLEARANCE_FRACTION = 0.2;
+const END_MARGIN_FRACTION = 0.2;
+/** The least distances, in points, between two markers' centres. */
+const END_CLEARANCE = 11;
+const PHOTO_CLEARANCE = 38;
 
 function buildDistanceMarkers(track: Track, units: UnitSystem): MapMarker[] {
     const { meters, symbol } = DISTANCE_UNITS[units];
     const length = track.lengthM / meters;
     const step = length > DISTANCE_MARKER_COUNT ? tickStep(0, length, DISTANCE_MARKER_COUNT) : 1;
-    const markerCount = Math.floor(length / step - END_CLEARANCE_FRACTION);
+    const markerCount = Math.floor(length / step - END_MARGIN_FRACTION);
     return Array.from({ length: markerCount }, (_, index) => {
         const distance = (index + 1) * step;
         return {
@@ -27,32 +32,64 @@ function buildDistanceMarkers(track: Track, units: UnitSystem): MapMarker[] {
     });
 }
 
-function buildEndpointMarkers(track: Track): MapMarker[] {
-    const start: MapMarker = {
-        id: 'start',
-        coordinate: getCoordinateAt(track, 0),
-        appearance: { type: 'start' },
-        accessibilityLabel: 'Start',
+function buildEndpointMarker(type: 'start' | 'end', coordinate: Coordinate): MapMarker {
+    return {
+        id: type,
+        coordinate,
+        appearance: { type },
+        accessibilityLabel: type === 'start' ? 'Start' : 'End',
     };
-    const end: MapMarker = {
-        id: 'end',
-        coordinate: getCoordinateAt(track, Infinity),
-        appearance: { type: 'end' },
-        accessibilityLabel: 'End',
-    };
-    return track.lats.length > 1 ? [end, start] : [start];
 }
 
-/** Returns the distance, end, start and place markers. A place's marker has the place's `id`. */
+/** Moves a marker that overlaps an obstacle to `clearanceM` from it, in the direction of `center`. */
+function avoidOverlap(
+    marker: MapMarker,
+    obstacles: MapMarker[],
+    center: Coordinate,
+    clearanceM: number,
+): MapMarker {
+    const origin = obstacles.find(
+        ({ coordinate }) => getDistanceM(coordinate, marker.coordinate) < clearanceM,
+    )?.coordinate;
+    if (!origin) {
+        return marker;
+    }
+    const fraction = clearanceM / (getDistanceM(origin, center) || 1);
+    const lon = origin.lon + (unwrapLongitude(center.lon, origin.lon) - origin.lon) * fraction;
+    const lat = origin.lat + (center.lat - origin.lat) * fraction;
+    return { ...marker, coordinate: { lat, lon: unwrapLongitude(lon, 0) } };
+}
+
+/**
+ * Returns the route's markers from bottom to top. A place's marker has the place's `id`. The end of
+ * a loop and a photo taken at a place move aside, by a distance that depends on `metersPerPoint`.
+ */
 export function buildRouteMarkers(
-    { track, places }: RouteInsights,
+    { track, line, places }: RouteInsights,
+    photoMarkers: MapMarker[],
     units: UnitSystem,
+    metersPerPoint: number,
 ): MapMarker[] {
-    const placeMarkers = places.map(({ place: { id, name, kind, lat, lon } }): MapMarker => ({
-        id,
-        coordinate: { lat, lon },
-        appearance: { type: 'place', kind, isSaved: true, label: name },
-        accessibilityLabel: name,
-    }));
-    return [...buildDistanceMarkers(track, units), ...buildEndpointMarkers(track), ...placeMarkers];
+    const center = getBoundsCenter(line.bounds);
+    const start = buildEndpointMarker('start', getCoordinateAt(track, 0));
+    const end = buildEndpointMarker('end', getCoordinateAt(track, Infinity));
+    const pointMarkers = [
+        ...(track.lats.length > 1
+            ? [avoidOverlap(end, [start], center, END_CLEARANCE * metersPerPoint)]
+            : []),
+        start,
+        ...places.map(({ place: { id, name, kind, lat, lon } }): MapMarker => ({
+            id,
+            coordinate: { lat, lon },
+            appearance: { type: 'place', kind, isSaved: true, label: name },
+            accessibilityLabel: name,
+        })),
+    ];
+    return [
+        ...buildDistanceMarkers(track, units),
+        ...photoMarkers.map((marker) =>
+            avoidOverlap(marker, pointMarkers, center, PHOTO_CLEARANCE * metersPerPoint),
+        ),
+        ...pointMarkers,
+    ];
 }
