@@ -18,6 +18,7 @@ export const TOURS: ScreenshotTour[] = [
         scenario: 'demo',
         async visitStates(page, capture) {
             await openTab(page, 'Stats');
+            await getText(page, 'Summits reached').waitFor();
             await pressButton(page, 'Previous year');
             await capture('year');
             await pressButton(page, /Choose a year/);

@@ -25,7 +25,7 @@ export function buildChartFrame(
         top: 20,
         bottom: fontSize + 11,
         left: labelLength * CHARACTER_WIDTH * fontSize + 6,
-        right: 10,
+        right: 17,
     };
     const pointsPerMeter = (width - padding.left - padding.right) / xAxis.domain[1];
     const plotHeight = CHART_HEIGHT - padding.top - padding.bottom;

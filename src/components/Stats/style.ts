@@ -43,7 +43,8 @@ export const useStyles = createStyleHook((colors) => ({
     headline: {
         flexDirection: 'row',
         flexWrap: 'wrap',
-        alignItems: 'flex-start', justifyContent: 'space-between',
+        alignItems: 'flex-start',
+        justifyContent: 'space-between',
         columnGap: 8,
         rowGap: 8,
     },
@@ -55,7 +56,13 @@ export const useStyles = createStyleHook((colors) => ({
         borderRadius: 14,
         backgroundColor: colors.mint,
     },
-    totals: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: CARD_GAP, marginRight: -8 },
+    totals: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        rowGap: CARD_GAP,
+        marginRight: -8,
+    },
     total: { minWidth: 0 },
     halfWidthTotal: { minWidth: '50%' },
 
