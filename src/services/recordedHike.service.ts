@@ -14,7 +14,7 @@ import { listMatchCandidates } from '../storage/hikeMatch.repository';
 import { hasRoute, saveRoute } from '../storage/route.repository';
 import type { ServiceContext } from './context';
 
-export interface Recording {
+interface Recording {
     /** Null when unknown, which leaves only the route's fingerprint to match. */
     startAt: string | null;
     durationSec: number | null;

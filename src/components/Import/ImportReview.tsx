@@ -12,6 +12,9 @@ import { useStyles } from './style';
 import { formatItemCounts, useGpxImport } from './useGpxImport';
 import { useReviewForm } from './useReviewForm';
 
+/** Room for the error messages, which render after the scroll target is computed. */
+const ERROR_TEXT_CLEARANCE = 64;
+
 interface ImportReviewProps {
     header: ReactElement;
     reviews: GpxFileReview[];
@@ -36,7 +39,13 @@ export function ImportReview({ header, reviews, onChooseFiles }: ImportReviewPro
         }
         setShowsErrors(true);
         const index = items.findIndex(({ key }) => key === incompleteKeys[0]);
-        void listRef.current?.scrollToIndex({ index, animated: true });
+        // The fields are at the bottom of the card, which large text makes taller than the screen.
+        void listRef.current?.scrollToIndex({
+            index,
+            animated: true,
+            viewPosition: 1,
+            viewOffset: ERROR_TEXT_CLEARANCE,
+        });
     }
 
     const footer = gpxImport.isRunning ? (
