@@ -30,7 +30,7 @@ export async function importGpxSelection(
         onProgress?.({
             completedCount: index,
             totalCount: hikes.length,
-            label: `Importing ${title}`,
+            label: title,
         });
         try {
             const fields = { ...figures, ...timing, title, notes, source: 'gpx' as const };
