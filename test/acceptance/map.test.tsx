@@ -19,7 +19,7 @@ test('7. Place from map', async () => {
     await renderApp();
     await openMapTab();
 
-    longPressMap({ x: 200, y: 300 });
+    await longPressMap({ x: 200, y: 300 });
     await pressButton('Add place here');
     await fillField('Name', 'North Peak');
     await pressButton('Summit');

@@ -56,13 +56,14 @@ test('a double tap zooms in', async () => {
 });
 
 test('a long press opens the editor with read-only coordinates of that point', async () => {
-    const { page } = await openMapAtSummit();
+    const { page, marker } = await openMapAtSummit();
+    const { x, y } = await marker.boundingBox();
 
-    await longPressMap(page, { x: 195, y: 250 });
+    await longPressMap(page, { x: x + 22, y: y - 40 });
     await pressButton(page, 'Add place here');
 
     const field = getField(page, 'Coordinates');
-    expect(await field.inputValue()).toMatch(/^47\.4[45]\d+, 10\.98\d+$/);
+    expect(await field.inputValue()).toMatch(/^47\.4[23]\d+, 10\.986\d+$/);
     expect(await field.isEditable()).toBe(false);
 });
 

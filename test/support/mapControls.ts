@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { Coordinate } from '../../src/domain/geo';
@@ -15,12 +16,19 @@ export function layOutMaps(): void {
 }
 
 /** Acts on the offline map that rendered last. */
-export function tapMap(point: Point): void {
-    act(() => fireGestureHandler(getByGestureTestId('map-tap'), [point]));
+async function fireMapGesture(testId: string, point: Point): Promise<void> {
+    // The library attaches the callbacks of the latest render in a later task.
+    await act(() => new Promise((resolve) => setImmediate(resolve)));
+    const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...point, state }));
+    await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
-export function longPressMap(point: Point): void {
-    act(() => fireGestureHandler(getByGestureTestId('map-long-press'), [point]));
+export function tapMap(point: Point): Promise<void> {
+    return fireMapGesture('map-tap', point);
+}
+
+export function longPressMap(point: Point): Promise<void> {
+    return fireMapGesture('map-long-press', point);
 }
 
 export function createCursor(): ExternalValue<Coordinate | null> & {

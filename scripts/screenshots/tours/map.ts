@@ -37,6 +37,7 @@ export const TOURS: ScreenshotTour[] = [
             await tapRoute(page);
             await capture('shared-trail');
             await pressButton(page, /^Kranzberg for the sunset/);
+            await page.getByRole('img', { name: 'Start' }).waitFor();
             await capture('hike');
             await pressButton(page, 'Close');
             await zoomOut(page, 2);

@@ -55,3 +55,9 @@ test('a distance marker is hidden under a place, and the start never is', () => 
 
     expect(markers.map(({ id }) => id)).toEqual(['start', 'Peak']);
 });
+
+test('an unsaved spot is hidden under the controls at the top', () => {
+    const markers = [buildPlaceMarker('Peak', 100, 100, { isSaved: false })];
+
+    expect(layOutMarkers(markers, CAMERA, SIZE, { top: 160, bottom: 0 }).markers).toEqual([]);
+});

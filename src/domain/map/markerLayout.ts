@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { getScreenPoint } from './camera';
+import { getScreenPoint, NO_INSETS } from './camera';
 import { projectCoordinate } from './mercator';
 import type { Camera, MapMarker, MarkerAppearance, Point, Size } from './types';
 
@@ -99,10 +99,12 @@ export function layOutMarkers(
     markers: readonly MapMarker[],
     camera: Camera,
     size: Size,
+    insets = NO_INSETS,
 ): MarkerLayout {
     const getPoint = ({ coordinate }: MapMarker): Point =>
         getScreenPoint(projectCoordinate(coordinate), camera, size);
-    const occupiedBoxes: Box[] = [];
+    const topControlsBox = { left: 0, top: 0, right: size.width, bottom: insets.top };
+    const occupiedBoxes: Box[] = insets.top > 0 ? [topControlsBox] : [];
     const shownMarkers = new Map<string, MapMarker>();
     for (const marker of sortBy(markers, getRank)) {
         const box = getSquareBox(getPoint(marker), getMarkerDiameter(marker.appearance));

@@ -11,7 +11,7 @@ import type { MapViewport } from './types';
 
 const MAX_NEARBY_SPOT_COUNT = 40;
 /** In points. */
-const NEARBY_SPOT_SPACING = 68;
+const NEARBY_SPOT_SPACING = 88;
 const MAX_SAVED_MATCH_COUNT = 20;
 
 export function getSpotKey({ providerId, name, lat, lon }: Spot): string {

@@ -29,7 +29,7 @@ interface MapSurfaceProps extends MapViewProps {
 }
 
 function MapSurface(props: MapSurfaceProps): ReactElement {
-    const { size, camera, focusCamera, lines, markers, cursor, isInteractive } = props;
+    const { size, camera, focusCamera, lines, markers, cursor, insets, isInteractive } = props;
     const colors = useColors();
     const isMotionReduced = useReducedMotion();
     const mapRef = useRef<MapView>(null);
@@ -61,7 +61,10 @@ function MapSurface(props: MapSurfaceProps): ReactElement {
     }
 
     const polylines = useMemo(() => buildPolylines(lines, colors), [lines, colors]);
-    const layout = useMemo(() => layOutMarkers(markers, camera, size), [markers, camera, size]);
+    const layout = useMemo(
+        () => layOutMarkers(markers, camera, size, insets),
+        [markers, camera, size, insets],
+    );
     const features = useAppendOnlyOrder([
         ...polylines,
         // Neither platform resizes a mounted marker reliably, so a new appearance is a new marker.

@@ -38,8 +38,8 @@ function SizedOfflineMap({ size, ...props }: MapViewProps & { size: Size }): Rea
     const routeShapes = useMemo(() => buildRouteShapes(lines, false), [lines]);
     const dimmedRouteShapes = useMemo(() => buildRouteShapes(lines, true), [lines]);
     const markerLayout = useMemo(
-        () => layOutMarkers(markers, settledCamera, size),
-        [markers, settledCamera, size],
+        () => layOutMarkers(markers, settledCamera, size, insets),
+        [markers, settledCamera, size, insets],
     );
 
     const reportViewport = useEffectEvent((camera: Camera, viewSize: Size) =>

@@ -22,7 +22,6 @@ export function buildMoveGesture(
     size: Size,
 ): ComposedGesture {
     const pan = Gesture.Pan()
-        .withTestId('map-pan')
         .averageTouches(true)
         .onStart(() => cancelAnimation(liveCamera))
         .onChange(({ changeX, changeY }) => {

@@ -11,6 +11,7 @@ import type { RouteExtent } from '../../../domain/map/overviewRoutes';
 import { useGetHikeOverviewQuery } from '../../../store/hike.store';
 import { useUnits } from '../../../store/settings.store';
 import { Button } from '../../Common/Button';
+import { QueryPlaceholder } from '../../Common/QueryPlaceholder';
 import { Stat, StatRow } from '../../Common/Stat';
 import { SheetHeader } from './MapSheet';
 
@@ -24,22 +25,28 @@ export function HikeDetails({
     const { hikeId } = route;
     const navigation = useNavigation();
     const units = useUnits();
-    const hike = useGetHikeOverviewQuery(hikeId).currentData?.hike;
+    const query = useGetHikeOverviewQuery(hikeId);
+    const hike = query.currentData?.hike;
     const { title, startAt } = hike ?? route;
     return (
         <>
             <SheetHeader title={title} subtitle={formatDateTime(startAt)} onClose={onClose} />
-            <StatRow>
-                <Stat
-                    label="Distance"
-                    quantity={getDistanceQuantity(hike?.distanceM ?? null, units)}
+            {hike ? (
+                <StatRow>
+                    <Stat label="Distance" quantity={getDistanceQuantity(hike.distanceM, units)} />
+                    <Stat
+                        label="Elevation gain"
+                        quantity={getAltitudeQuantity(hike.ascentM, units)}
+                    />
+                    <Stat label="Duration" quantity={getDurationQuantity(hike.durationSec)} />
+                </StatRow>
+            ) : (
+                <QueryPlaceholder
+                    query={query}
+                    errorTitle="This hike could not be loaded"
+                    skeletonHeights={[43]}
                 />
-                <Stat
-                    label="Elevation gain"
-                    quantity={getAltitudeQuantity(hike?.ascentM ?? null, units)}
-                />
-                <Stat label="Duration" quantity={getDurationQuantity(hike?.durationSec ?? null)} />
-            </StatRow>
+            )}
             <Button
                 icon="hiking"
                 label="Open hike"

@@ -1,8 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Bounds, Coordinate } from '../../../domain/geo';
 import { getWorldBounds } from '../../../domain/map/bounds';
@@ -24,15 +23,14 @@ import { MapControls } from './MapControls';
 import { MapSheet } from './MapSheet';
 import { SearchResults } from './SearchResults';
 import { SelectionDetails } from './SelectionDetails';
-import { CONTROLS_HEIGHT, FILTER_HEIGHT, TAB_BAR_OVERLAP, useStyles } from './style';
+import { useStyles } from './style';
 import { useMapFeatures } from './useMapFeatures';
+import { useMapInsets } from './useMapInsets';
 import { getSurroundings, useMapSelection } from './useMapSelection';
 import { useNearbySpots } from './useNearbySpots';
 import { useUserLocation } from './useUserLocation';
 
 const NO_ROUTES: OverviewRoutes = { lines: [], collapsedRoutes: [] };
-/** The map fits a selection before its sheet has been measured. */
-const ESTIMATED_SHEET_HEIGHTS = { hike: 210, place: 160, spot: 160, pin: 160, cluster: 260 };
 const EMPTY_HINT =
     'Your routes and places will appear here. Search, or press and hold the map, to add a place.';
 
@@ -52,7 +50,6 @@ export function JournalOverview({
     const [viewport, setViewport] = useState<MapViewport | null>(null);
     const [searchText, setSearchText] = useState('');
     const [mapType, setMapType] = useState<MapType>('standard');
-    const [sheetHeights, setSheetHeights] = useState(ESTIMATED_SHEET_HEIGHTS);
     // A phone shows only part of the world's width, so the view is turned to a saved place.
     const [worldBounds] = useState(() => getWorldBounds(places[0]?.lon));
     const startBounds = latestHikeBounds ?? worldBounds;
@@ -91,10 +88,10 @@ export function JournalOverview({
     const isSheetOpen = selection !== null && !isSearching;
     const isEmpty =
         !latestHikeBounds && places.length === 0 && !selection && nearby.filter === 'off';
-    const top =
-        useSafeAreaInsets().top + CONTROLS_HEIGHT + (nearby.filter === 'off' ? 0 : FILTER_HEIGHT);
-    const bottom = isSheetOpen ? sheetHeights[selection.type] : TAB_BAR_OVERLAP;
-    const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+    const { insets, setSheetHeight } = useMapInsets(
+        isSheetOpen ? selection.type : null,
+        nearby.filter !== 'off',
+    );
 
     function closeSearch(): void {
         Keyboard.dismiss();
@@ -198,9 +195,7 @@ export function JournalOverview({
                 <MapSheet
                     contentKey={selection.type}
                     onClose={clearSelection}
-                    onHeightChange={(height) =>
-                        setSheetHeights({ ...sheetHeights, [selection.type]: height })
-                    }
+                    onHeightChange={setSheetHeight}
                 >
                     <SelectionDetails
                         selection={selection}

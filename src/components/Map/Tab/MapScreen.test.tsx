@@ -49,7 +49,7 @@ describe('routes and places', () => {
     test("a tap on a route opens its hike's card", async () => {
         await openMap();
 
-        tapMap({ x: MAP_SIZE.width / 2 + 10, y: 300 });
+        await tapMap({ x: MAP_SIZE.width / 2 + 10, y: 300 });
 
         expect(await screen.findByLabelText('Distance: 12.4 km')).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Open hike' })).toBeOnTheScreen();
@@ -58,7 +58,7 @@ describe('routes and places', () => {
     test('a tap on a trail that two hikes share lists both', async () => {
         await openMap({ hikeCount: 2 });
 
-        tapMap({ x: MAP_SIZE.width / 2, y: 300 });
+        await tapMap({ x: MAP_SIZE.width / 2, y: 300 });
 
         expect(await screen.findByRole('heading', { name: '2 hikes' })).toBeOnTheScreen();
     });
@@ -67,7 +67,7 @@ describe('routes and places', () => {
         await openMap({ places: [FALCON_PEAK] });
         await pressButton('Falcon Peak, Summit, saved');
 
-        tapMap({ x: 20, y: 300 });
+        await tapMap({ x: 20, y: 300 });
 
         expect(screen.queryByRole('button', { name: 'Open place' })).toBeNull();
     });

@@ -1,9 +1,6 @@
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { CARD_GAP, CARD_RADIUS, SCREEN_MARGIN, SHEET_RADIUS } from '../../../theme/metrics';
 
-/** The height of the search field and the row of controls below it. */
-export const CONTROLS_HEIGHT = 112;
-export const FILTER_HEIGHT = 52;
 /** The tab bar's rounded corners overlap the screen. */
 export const TAB_BAR_OVERLAP = CARD_RADIUS;
 
