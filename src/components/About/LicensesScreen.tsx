@@ -20,7 +20,7 @@ export function LicensesScreen(): ReactElement {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     return (
-        <Screen header={<StackHeader title="Open-source licences" />}>
+        <Screen header={<StackHeader title="Licences" />}>
             <FlashList
                 data={packages}
                 keyExtractor={({ name }) => name}

@@ -68,7 +68,6 @@ export function EraseScreen({ navigation }: RootScreenProps<'Erase'>): ReactElem
             header={header}
             footer={
                 <>
-                    {errorMessage && <ErrorNotice message={errorMessage} />}
                     <TextField
                         label={`Type ${CONFIRMATION_WORD} to confirm`}
                         autoCapitalize="characters"
@@ -87,6 +86,7 @@ export function EraseScreen({ navigation }: RootScreenProps<'Erase'>): ReactElem
             }
         >
             <ScrollContent>
+                {errorMessage && <ErrorNotice message={errorMessage} />}
                 <Card>
                     <AppText role="heading" variant="heading" color="danger">
                         This can’t be undone
