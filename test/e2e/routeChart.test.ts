@@ -70,3 +70,13 @@ test('a vertical swipe scrolls the page and does not move the cursor', async () 
     expect((await chart.boundingBox()).y).toBeLessThan(initialBox.y - 100);
     expect(await page.getByTestId('chart-cursor').count()).toBe(0);
 });
+
+test("a tap on the route's 1 km marker moves the chart's cursor there", async () => {
+    const { page } = await openChart();
+    const { x, y, width, height } = await page.getByRole('img', { name: '1 km', exact: true }).boundingBox();
+
+    await page.mouse.click(x + width / 2, y + height / 2);
+
+    await page.getByTestId('chart-cursor').waitFor();
+    expect(await getReadoutDistance(page)).toBe(1);
+});

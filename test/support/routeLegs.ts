@@ -25,7 +25,7 @@ export interface LegOptions {
     stepSec?: number;
 }
 
-export const LEG_START_AT = '2025-05-14T08:00:00.000Z';
+const LEG_START_AT = '2025-05-14T08:00:00.000Z';
 const START_LON = 30;
 const START_ALT_M = 1000;
 

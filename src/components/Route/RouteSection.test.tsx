@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { addHike, addPlace, linkPlace } from '../../../test/support/builders';
 import { addPhoto } from '../../../test/support/mediaBuilders';
-import { layOutMaps, tapMap } from '../../../test/support/mapControls';
+import { layOutMaps, MAP_SIZE, tapMap } from '../../../test/support/mapControls';
 import { fillField, pressButton, renderApp } from '../../../test/support/renderApp';
 import { addHikeWithLegs, getLegCoordinate } from '../../../test/support/routeLegs';
 import { createTestContext } from '../../../test/support/testContext';
@@ -88,6 +88,15 @@ describe('the cursor', () => {
         expect(new Set(renderedRoots)).toEqual(new Set(subscribers));
     });
 
+    test('moves to a tap on the route', async () => {
+        await openRoute();
+
+        await tapMap({ x: MAP_SIZE.width / 2, y: MAP_SIZE.height / 2 });
+
+        expect(getReadout()).toMatch(/^Distance 2.0 km/);
+        expect(screen.getByTestId('chart-cursor')).toBeOnTheScreen();
+    });
+
     test('moves in steps for a screen reader', async () => {
         await openRoute();
 
@@ -105,7 +114,7 @@ describe('the full-screen map', () => {
     test('opens on a tap beside the route', async () => {
         await openRoute();
 
-        tapMap({ x: 100, y: 100 });
+        await tapMap({ x: 100, y: 100 });
 
         expect(await screen.findByTestId('full-screen-route')).toBeOnTheScreen();
     });
