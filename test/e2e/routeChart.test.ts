@@ -73,7 +73,9 @@ test('a vertical swipe scrolls the page and does not move the cursor', async () 
 
 test("a tap on the route's 1 km marker moves the chart's cursor there", async () => {
     const { page } = await openChart();
-    const { x, y, width, height } = await page.getByRole('img', { name: '1 km', exact: true }).boundingBox();
+    const { x, y, width, height } = await page
+        .getByRole('img', { name: '1 km', exact: true })
+        .boundingBox();
 
     await page.mouse.click(x + width / 2, y + height / 2);
 

@@ -58,7 +58,7 @@ export function listMonths(year: number): Period[] {
     return Array.from({ length: 12 }, (_, monthIndex) => ({ unit: 'month', year, monthIndex }));
 }
 
-export function buildRange(start: Date, end: Date): TimeRange {
+function buildRange(start: Date, end: Date): TimeRange {
     return { startAt: start.toISOString(), endAt: end.toISOString() };
 }
 
