@@ -46,19 +46,22 @@ export function createDeviceRegistry(dataDirectory: string): DeviceRegistry {
         await closeNodeDatabases(directory);
         return directory;
     });
+    const getDevice = memoize((deviceId: string, rootUri: string) =>
+        createServerDevice(createSandbox(path.join(dataDirectory, deviceId), rootUri)),
+    );
     return {
         async startDevice(deviceId, seed) {
             const directory = path.join(dataDirectory, deviceId);
             if (existsSync(directory)) {
                 await closeNodeDatabases(directory);
+                // The cached adapters hold the gazetteer connection that was just closed.
+                getDevice.cache.delete(deviceId);
             } else {
                 const partialDirectory = await fs.mkdtemp(path.join(dataDirectory, 'partial-'));
                 await fs.cp(await buildTemplate(seed), partialDirectory, { recursive: true });
                 await fs.rename(partialDirectory, directory);
             }
         },
-        getDevice: memoize((deviceId: string, rootUri: string) =>
-            createServerDevice(createSandbox(path.join(dataDirectory, deviceId), rootUri)),
-        ),
+        getDevice,
     };
 }
