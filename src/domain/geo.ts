@@ -27,7 +27,8 @@ export function getDistanceM(from: Coordinate, to: Coordinate): number {
 
 /** Shifts `lon` by whole turns to within 180° of `referenceLon`. */
 export function unwrapLongitude(lon: number, referenceLon: number): number {
-    return lon - 360 * Math.round((lon - referenceLon) / 360);
+    const offset = lon - referenceLon;
+    return offset > -180 && offset < 180 ? lon : lon - 360 * Math.round(offset / 360);
 }
 
 /** Returns the box around a non-empty list that spans less than 180° of longitude from its start. */
@@ -37,12 +38,13 @@ export function getBounds(coordinates: readonly Coordinate[]): Bounds {
     let maxLat = first.lat;
     let minLon = first.lon;
     let maxLon = first.lon;
-    for (const coordinate of coordinates) {
-        const lon = unwrapLongitude(coordinate.lon, first.lon);
-        minLat = Math.min(minLat, coordinate.lat);
-        maxLat = Math.max(maxLat, coordinate.lat);
-        minLon = Math.min(minLon, lon);
-        maxLon = Math.max(maxLon, lon);
+    for (let index = 1; index < coordinates.length; index++) {
+        const { lat } = coordinates[index];
+        const lon = unwrapLongitude(coordinates[index].lon, first.lon);
+        minLat = lat < minLat ? lat : minLat;
+        maxLat = lat > maxLat ? lat : maxLat;
+        minLon = lon < minLon ? lon : minLon;
+        maxLon = lon > maxLon ? lon : maxLon;
     }
     const lonOffset = minLon < -180 ? 360 : 0;
     return { minLat, maxLat, minLon: minLon + lonOffset, maxLon: maxLon + lonOffset };

@@ -18,12 +18,12 @@ import { convertWaypoint } from '../domain/gpx/waypoints';
 import type { TaskOptions } from '../domain/progress';
 import { findLimitViolation, isSameRecording, mergeRouteFigures } from '../domain/recordedHike';
 import type { PickedFile } from '../ports/filePicker';
-import { prepareRoute } from '../storage/route.repository';
+import { prepareRouteInStages } from '../storage/route.repository';
 import type { ServiceContext } from './context';
 import { readGpxFile } from './gpxFile.service';
 import { findMatchingHike } from './recordedHike.service';
 import { findSummitTitle } from './routePlaces.service';
-import { createYielder } from './scheduling';
+import { createYielder, runStages } from './scheduling';
 import { getSettings } from './settings.service';
 
 async function reviewTrack(
@@ -31,6 +31,7 @@ async function reviewTrack(
     track: GpxTrack,
     givenTitle: string | null,
     fileName: string,
+    signal: AbortSignal | undefined,
 ): Promise<GpxHike | GpxRefusedTrack> {
     const positionViolation = findPositionViolation(track);
     if (positionViolation) {
@@ -39,7 +40,7 @@ async function reviewTrack(
             message: positionViolation,
         };
     }
-    const route = prepareRoute(track.points);
+    const route = await runStages(prepareRouteInStages(track.points), signal);
     const { summary } = route;
     const { startAt, durationSec } = summary;
     const fallbackTitle = getFallbackTitle(fileName, startAt);
@@ -78,7 +79,8 @@ async function reviewDocument(
     const results: (GpxHike | GpxRefusedTrack)[] = [];
     for (const track of document.tracks) {
         throwIfCancelled(signal);
-        results.push(await reviewTrack(context, track, findTrackTitle(track, document), fileName));
+        const givenTitle = findTrackTitle(track, document);
+        results.push(await reviewTrack(context, track, givenTitle, fileName, signal));
         await yieldToScreen();
     }
     return {

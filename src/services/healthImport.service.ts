@@ -6,12 +6,12 @@ import type { TaskOptions } from '../domain/progress';
 import { findLimitViolation } from '../domain/recordedHike';
 import type { PreparedRoute, RoutePoint } from '../domain/route/types';
 import { findHike } from '../storage/hike.repository';
-import { prepareRoute } from '../storage/route.repository';
+import { prepareRouteInStages } from '../storage/route.repository';
 import type { ServiceContext } from './context';
 import { listImportedWorkoutIds } from './health.service';
 import { attachRoute, saveRecordedHike } from './recordedHike.service';
 import { findSummitTitle } from './routePlaces.service';
-import { createYielder } from './scheduling';
+import { createYielder, runStages } from './scheduling';
 import { getSettings } from './settings.service';
 import { waitForHealthStore } from './waitForHealthStore';
 
@@ -46,7 +46,10 @@ async function readRoute(
     });
     return {
         points,
-        route: points.length >= MIN_ROUTE_POINT_COUNT ? prepareRoute(points) : null,
+        route:
+            points.length >= MIN_ROUTE_POINT_COUNT
+                ? await runStages(prepareRouteInStages(points), signal)
+                : null,
         isRefused,
     };
 }

@@ -1,15 +1,15 @@
 import sortBy from 'lodash/sortBy';
 
 import { RANKED_FIGURES, type HikeRank } from '../domain/insights/rank';
-import { buildRouteInsights, type RouteInsights } from '../domain/insights/routeInsights';
-import { analyzeRoute } from '../domain/route/analyzeRoute';
+import { buildRouteInsightsInStages, type RouteInsights } from '../domain/insights/routeInsights';
+import { analyzeRouteInStages } from '../domain/route/analyzeRoute';
 import { findHike } from '../storage/hike.repository';
 import { getHikeRank } from '../storage/hikeRank.repository';
 import { listHikeMedia } from '../storage/media.repository';
 import { listLinkedPlaces } from '../storage/placeLink.repository';
 import { findRoutePoints } from '../storage/route.repository';
 import type { ServiceContext } from './context';
-import { createYielder } from './scheduling';
+import { createYielder, runStages } from './scheduling';
 
 /** Returns null when the hike does not exist or has no route. */
 export async function findRouteInsights(
@@ -27,9 +27,9 @@ export async function findRouteInsights(
         return null;
     }
     await yieldToEventLoop();
-    const analysis = analyzeRoute(points);
+    const analysis = await runStages(analyzeRouteInStages(points));
     await yieldToEventLoop();
-    return buildRouteInsights(hike, analysis, places, mediaItems);
+    return runStages(buildRouteInsightsInStages(hike, analysis, places, mediaItems));
 }
 
 /** Returns the best rank first. A figure is left out unless another hike has it too. */

@@ -1,3 +1,6 @@
+import { throwIfCancelled } from '../domain/errors';
+import type { Stages } from '../domain/stages';
+
 const MAX_BLOCKING_MS = 16;
 
 /**
@@ -12,4 +15,19 @@ export function createYielder(): () => Promise<void> {
             lastYieldMs = Date.now();
         }
     };
+}
+
+/** Between two stages, it yields to the event loop and rejects if `signal` is aborted. */
+export async function runStages<Result>(
+    stages: Stages<Result>,
+    signal?: AbortSignal,
+): Promise<Result> {
+    const yieldToEventLoop = createYielder();
+    let step = stages.next();
+    while (!step.done) {
+        await yieldToEventLoop();
+        throwIfCancelled(signal);
+        step = stages.next();
+    }
+    return step.value;
 }

@@ -1,24 +1,28 @@
 import type { Bounds } from '../domain/geo';
-import { analyzeRoute } from '../domain/route/analyzeRoute';
+import { analyzeRouteInStages } from '../domain/route/analyzeRoute';
 import { buildOutline } from '../domain/route/outline';
 import { splitSegments } from '../domain/route/segments';
 import type { PreparedRoute, RouteOutline, RoutePoint } from '../domain/route/types';
+import { runStagesSync, type Stages } from '../domain/stages';
 import type { SqlExecutor } from '../ports/database';
 import { decodePoints, encodePoints } from './routeCodec';
 import { getFirst, IN_JSON_LIST, insertRow } from './sql';
 
 /** Does the slow part of storing a route, so call it outside the transaction. */
-export function prepareRoute(points: readonly RoutePoint[]): PreparedRoute {
+export function* prepareRouteInStages(points: readonly RoutePoint[]): Stages<PreparedRoute> {
     if (points.length === 0) {
         throw new Error('points must not be empty');
     }
-    const analysis = analyzeRoute(points);
+    const analysis = yield* analyzeRouteInStages(points);
+    yield;
+    const outline = buildOutline(analysis);
+    yield;
     const { summary } = analysis;
     const { lat, lon } = analysis.points[0];
     return {
         pointCount: points.length,
         encodedPoints: encodePoints(points),
-        outline: buildOutline(analysis),
+        outline,
         summary,
         fingerprint: [
             points.length,
@@ -28,6 +32,10 @@ export function prepareRoute(points: readonly RoutePoint[]): PreparedRoute {
             summary.startAt,
         ].join(),
     };
+}
+
+export function prepareRoute(points: readonly RoutePoint[]): PreparedRoute {
+    return runStagesSync(prepareRouteInStages(points));
 }
 
 function encodeOutline({ segments }: RouteOutline): Uint8Array {

@@ -7,6 +7,8 @@ import type { RoutePoint } from '../domain/route/types';
 /** docs/route-format.md describes the layout. */
 const FORMAT_VERSION = 1;
 const NULL_CODE = 0;
+/** Represents null in a decoded column. Unlike NaN, it can be tested without a function call. */
+const NULL_VALUE = -Infinity;
 
 type ColumnName = Exclude<keyof RoutePoint, 'segmentIndex'>;
 
@@ -64,19 +66,18 @@ function assertIntact(condition: boolean, cause: string): asserts condition {
     }
 }
 
-/** Returns NaN for each null. */
 function readColumn(reader: PbfReader, pointCount: number, unitCount: number): Float64Array {
     const values = new Float64Array(pointCount);
     const stepSize = reader.readVarint();
     if (stepSize === 0) {
-        return values.fill(NaN);
+        return values.fill(NULL_VALUE);
     }
     assertIntact(stepSize === 1 || stepSize === 1000, `stepSize is ${stepSize}`);
     let steps = 0;
     for (let index = 0; index < pointCount; index++) {
         const code = reader.readVarint();
         if (code === NULL_CODE) {
-            values[index] = NaN;
+            values[index] = NULL_VALUE;
         } else {
             steps += code & 1 ? (code - 1) / 2 : -code / 2;
             values[index] = (steps * stepSize) / unitCount;
@@ -106,20 +107,24 @@ export function decodePoints(bytes: Uint8Array): RoutePoint[] {
         readColumn(reader, pointCount, unitCount),
     );
     assertIntact(reader.pos === bytes.length, `it ends at byte ${reader.pos} of ${bytes.length}`);
+    assertIntact(
+        !lats.includes(NULL_VALUE) && !lons.includes(NULL_VALUE),
+        'a point has no position',
+    );
 
     const points = new Array<RoutePoint>(pointCount);
     let index = 0;
     for (let segmentIndex = 0; segmentIndex < segmentCount; segmentIndex++) {
         for (const endIndex = index + segmentLengths[segmentIndex]; index < endIndex; index++) {
-            const lat = lats[index];
-            const lon = lons[index];
-            assertIntact(!Number.isNaN(lat + lon), 'a point has no position');
+            const altM = altitudesM[index];
+            const timeMs = timesMs[index];
+            const heartRateBpm = heartRatesBpm[index];
             points[index] = {
-                lat,
-                lon,
-                altM: Number.isNaN(altitudesM[index]) ? null : altitudesM[index],
-                timeMs: Number.isNaN(timesMs[index]) ? null : timesMs[index],
-                heartRateBpm: Number.isNaN(heartRatesBpm[index]) ? null : heartRatesBpm[index],
+                lat: lats[index],
+                lon: lons[index],
+                altM: altM === NULL_VALUE ? null : altM,
+                timeMs: timeMs === NULL_VALUE ? null : timeMs,
+                heartRateBpm: heartRateBpm === NULL_VALUE ? null : heartRateBpm,
                 segmentIndex,
             };
         }

@@ -28,7 +28,8 @@ export function createGpxParser(): ChunkConsumer<string, GpxDocument> {
 
     const parser = new Parser()
         .on('openTag', (qualifiedName, getAttributes) => {
-            const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+            const colonIndex = qualifiedName.indexOf(':');
+            const name = colonIndex === -1 ? qualifiedName : qualifiedName.slice(colonIndex + 1);
             const depth = openNames.push(name);
             if (depth === 1 ? name !== 'gpx' : depth > MAX_DEPTH) {
                 throwMalformedError();

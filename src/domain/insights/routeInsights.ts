@@ -7,6 +7,7 @@ import { positionMedia, type MediaPosition } from '../mediaPosition';
 import { buildOutline } from '../route/outline';
 import type { RouteAnalysis, RouteOutline } from '../route/types';
 import type { UnitSystem } from '../settings';
+import type { Stages } from '../stages';
 import { DISTANCE_UNITS } from '../units';
 import { findClimbs, getClimbRateMPerHour, selectMainClimbs, type Climb } from './climbs';
 import { listGradeRuns, type GradeRun } from './grade';
@@ -93,20 +94,31 @@ function positionPlace(track: Track, place: LinkedPlace): RoutePlace {
 }
 
 /** `analysis` must have at least one point. */
-export function buildRouteInsights(
+export function* buildRouteInsightsInStages(
     hike: Hike,
     analysis: RouteAnalysis,
     places: LinkedPlace[],
     mediaItems: Media[],
-): RouteInsights {
+): Stages<RouteInsights> {
     const track = buildTrack(analysis);
+    yield;
     const profile = buildProfile(track);
     const climbs = findClimbs(track, analysis.ascentsM);
+    yield;
     const toleranceM = Math.max(MIN_LINE_TOLERANCE_M, track.lengthM * LINE_TOLERANCE_PER_METER);
+    const line = buildOutline(analysis, toleranceM);
+    yield;
+    const mediaPositions = positionMedia(analysis, mediaItems);
+    const routePlaces: RoutePlace[] = [];
+    for (const place of places) {
+        yield;
+        routePlaces.push(positionPlace(track, place));
+    }
+    yield;
     return {
         hike,
         track,
-        line: buildOutline(analysis, toleranceM),
+        line,
         profile,
         gradeRuns: listGradeRuns(profile),
         splits: mapValues(DISTANCE_UNITS, ({ meters }) => buildSplits(track, meters)),
@@ -115,7 +127,7 @@ export function buildRouteInsights(
         climbRateMPerHour: getClimbRateMPerHour(climbs),
         altitudeRange: getAltitudeRange(hike, track),
         heartRateHistogram: buildHeartRateHistogram(analysis.points),
-        places: places.map((place) => positionPlace(track, place)),
-        mediaPositions: positionMedia(analysis, mediaItems),
+        places: routePlaces,
+        mediaPositions,
     };
 }

@@ -1,7 +1,7 @@
 import { bisectLeft } from 'd3-array';
 
 import { unwrapLongitude, type Coordinate } from '../geo';
-import type { RouteAnalysis } from '../route/types';
+import type { RouteAnalysis, RoutePoint } from '../route/types';
 
 /**
  * A route as parallel series with one value per point, and NaN for a missing value. A series is
@@ -19,6 +19,15 @@ export interface Track {
     timesMs: Float64Array | null;
     movingTimesSec: Float64Array | null;
     heartRatesBpm: Float64Array | null;
+}
+
+/** Several times faster than `Float64Array.from`, which iterates and copies its source first. */
+function buildSeries(points: RoutePoint[], getValue: (point: RoutePoint) => number): Float64Array {
+    const series = new Float64Array(points.length);
+    for (let index = 0; index < points.length; index++) {
+        series[index] = getValue(points[index]);
+    }
+    return series;
 }
 
 function accumulateRises({ points, altitudesM }: RouteAnalysis): Float64Array | null {
@@ -39,16 +48,16 @@ export function buildTrack(analysis: RouteAnalysis): Track {
     return {
         lengthM: summary.distanceM,
         distancesM,
-        lats: Float64Array.from(points, (point) => point.lat),
-        lons: Float64Array.from(points, (point) => unwrapLongitude(point.lon, points[0].lon)),
+        lats: buildSeries(points, (point) => point.lat),
+        lons: buildSeries(points, (point) => unwrapLongitude(point.lon, points[0].lon)),
         altitudesM,
         risesM: accumulateRises(analysis),
-        timesMs: movingTimesSec && Float64Array.from(points, (point) => point.timeMs ?? NaN),
+        timesMs: movingTimesSec && buildSeries(points, (point) => point.timeMs ?? NaN),
         movingTimesSec,
         heartRatesBpm:
             summary.maxHr === null
                 ? null
-                : Float64Array.from(points, (point) => point.heartRateBpm ?? NaN),
+                : buildSeries(points, (point) => point.heartRateBpm ?? NaN),
     };
 }
 

@@ -1,6 +1,4 @@
-import clamp from 'lodash/clamp';
-import max from 'lodash/max';
-import min from 'lodash/min';
+import { extent } from 'd3-array';
 
 import { getAltitudeSamples, type AltitudeSample } from './altitudeSpikes';
 import { createMovingMean } from './movingMean';
@@ -61,10 +59,9 @@ function smoothBins(bins: AltitudeSample[]): number[] {
         distancesM,
         meansM.map((meanM, index) => altitudesM[index] - meanM),
     );
-    const minAltM = min(altitudesM) ?? 0;
-    const maxAltM = max(altitudesM) ?? 0;
+    const [minAltM = 0, maxAltM = 0] = extent(altitudesM);
     return meansM.map((meanM, index) =>
-        clamp(meanM + getMeanResidualM(index, radiiM[index]), minAltM, maxAltM),
+        Math.min(Math.max(meanM + getMeanResidualM(index, radiiM[index]), minAltM), maxAltM),
     );
 }
 

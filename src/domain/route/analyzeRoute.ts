@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
+import { runStagesSync, type Stages } from '../stages';
 import { getAltitudesM } from './altitudes';
 import { measureAscent } from './ascent';
 import { cleanHeartRates } from './heartRate';
@@ -13,6 +14,9 @@ import type { RouteAnalysis, RoutePoint } from './types';
 
 /** Joins the segments' cumulative series, each continuing from the total of those before it. */
 function joinCumulativeSeries(seriesBySegment: Float64Array[]): Float64Array {
+    if (seriesBySegment.length === 1) {
+        return seriesBySegment[0];
+    }
     const joinedSeries = new Float64Array(sumBy(seriesBySegment, 'length'));
     let joinedIndex = 0;
     for (const series of seriesBySegment) {
@@ -52,17 +56,13 @@ function getAltitudesBySegment(segments: Segment[]): Float64Array[] | null {
     });
 }
 
-function analyzeElevation(segments: Segment[]): {
+function analyzeElevation(altitudesBySegment: Float64Array[]): {
     altitudesM: Float64Array;
     ascentsM: Float64Array;
     descentM: number;
     minAltM: number;
     maxAltM: number;
-} | null {
-    const altitudesBySegment = getAltitudesBySegment(segments);
-    if (!altitudesBySegment) {
-        return null;
-    }
+} {
     const altitudesM = new Float64Array(sumBy(altitudesBySegment, 'length'));
     let offset = 0;
     for (const segmentAltitudesM of altitudesBySegment) {
@@ -87,16 +87,27 @@ function analyzeElevation(segments: Segment[]): {
 }
 
 /** Computes every figure of a route, as docs/figures.md describes. It never changes its input. */
-export function analyzeRoute(recordedPoints: readonly RoutePoint[]): RouteAnalysis {
-    const roundedPoints = removeOriginPoints(recordedPoints.map(roundPoint));
-    const pointsBySegment = splitSegments(roundedPoints).flatMap(splitMergedRecordings);
+export function* analyzeRouteInStages(
+    recordedPoints: readonly RoutePoint[],
+): Stages<RouteAnalysis> {
+    const roundedPoints = recordedPoints.map(roundPoint);
+    yield;
+    const pointsBySegment = splitSegments(removeOriginPoints(roundedPoints)).flatMap(
+        splitMergedRecordings,
+    );
+    yield;
     const segments = sortSegmentsByTime(cleanPositions(pointsBySegment));
+    yield;
     const points = joinPoints(segments);
     const distancesM = joinCumulativeSeries(segments.map((segment) => segment.distancesM));
     const distanceM = distancesM.at(-1) ?? 0;
     const timeRange = cleanTimestamps(points, distanceM);
+    yield;
     const movingTimesSec = timeRange && joinCumulativeSeries(segments.map(getMovingTimesSec));
-    const elevation = analyzeElevation(segments);
+    yield;
+    const altitudesBySegment = getAltitudesBySegment(segments);
+    yield;
+    const elevation = altitudesBySegment && analyzeElevation(altitudesBySegment);
     return {
         points,
         distancesM,
@@ -115,4 +126,8 @@ export function analyzeRoute(recordedPoints: readonly RoutePoint[]): RouteAnalys
             ...cleanHeartRates(points),
         },
     };
+}
+
+export function analyzeRoute(recordedPoints: readonly RoutePoint[]): RouteAnalysis {
+    return runStagesSync(analyzeRouteInStages(recordedPoints));
 }

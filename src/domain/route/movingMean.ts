@@ -32,11 +32,14 @@ export function createMovingMean(
         };
     }
 
+    const firstM = distancesM[0];
+    const lastM = distancesM[lastIndex];
     const getAreaToStart = createIntegral();
     const getAreaToEnd = createIntegral();
     return (index, radiusM) => {
-        const startM = Math.max(distancesM[0], distancesM[index] - radiusM);
-        const endM = Math.min(distancesM[lastIndex], distancesM[index] + radiusM);
+        const centerM = distancesM[index];
+        const startM = centerM - radiusM > firstM ? centerM - radiusM : firstM;
+        const endM = centerM + radiusM < lastM ? centerM + radiusM : lastM;
         return endM - startM < MIN_WINDOW_M
             ? values[index]
             : (getAreaToEnd(endM) - getAreaToStart(startM)) / (endM - startM);

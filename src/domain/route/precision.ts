@@ -12,23 +12,18 @@ export function isStorable(value: number | null): value is number {
     return value !== null && value > -MAX_STORED_VALUE && value < MAX_STORED_VALUE;
 }
 
-/** Adding 0 turns -0 into 0. */
-function roundToUnit(value: number, unitCount: number): number {
-    return Math.round(value * unitCount) / unitCount + 0;
-}
-
-function roundOptional(value: number | null, unitCount: number): number | null {
-    return isStorable(value) ? roundToUnit(value, unitCount) : null;
-}
-
-/** Returns the point as it is after storage. The analysis starts from this, so figures never drift. */
+/**
+ * Returns the point as it is after storage. The analysis starts from this, so figures never drift.
+ * Adding 0 turns -0 into 0.
+ */
 export function roundPoint(point: RoutePoint): RoutePoint {
+    const { lat, lon, altM, timeMs, heartRateBpm, segmentIndex } = point;
     return {
-        lat: roundToUnit(point.lat, UNITS_PER_DEGREE),
-        lon: roundToUnit(point.lon, UNITS_PER_DEGREE),
-        altM: roundOptional(point.altM, UNITS_PER_METER),
-        timeMs: roundOptional(point.timeMs, 1),
-        heartRateBpm: roundOptional(point.heartRateBpm, 1),
-        segmentIndex: point.segmentIndex,
+        lat: Math.round(lat * UNITS_PER_DEGREE) / UNITS_PER_DEGREE + 0,
+        lon: Math.round(lon * UNITS_PER_DEGREE) / UNITS_PER_DEGREE + 0,
+        altM: isStorable(altM) ? Math.round(altM * UNITS_PER_METER) / UNITS_PER_METER + 0 : null,
+        timeMs: isStorable(timeMs) ? Math.round(timeMs) + 0 : null,
+        heartRateBpm: isStorable(heartRateBpm) ? Math.round(heartRateBpm) + 0 : null,
+        segmentIndex,
     };
 }

@@ -55,6 +55,18 @@ function trimStrayTimes(points: TimedPoint[]): TimedPoint[] {
     return points.slice(startIndex, endIndex);
 }
 
+/** `keptPoints` must be a subsequence of `points`. */
+function clearOtherTimes(points: RoutePoint[], keptPoints: RoutePoint[]): void {
+    let keptIndex = 0;
+    for (const point of points) {
+        if (point === keptPoints[keptIndex]) {
+            keptIndex++;
+        } else {
+            point.timeMs = null;
+        }
+    }
+}
+
 /** Sets each unusable `timeMs` to null, in place. Returns null when no usable time remains. */
 export function cleanTimestamps(points: RoutePoint[], distanceM: number): TimeRange | null {
     const timedPoints = points.filter(hasPlausibleTime);
@@ -67,10 +79,7 @@ export function cleanTimestamps(points: RoutePoint[], distanceM: number): TimeRa
         durationSec >= 1 &&
         distanceM / durationSec <= MAX_AVERAGE_SPEED_MPS;
     if (!isUsable || keptPoints.length < points.length) {
-        const usablePoints = new Set<RoutePoint>(isUsable ? keptPoints : []);
-        for (const point of points) {
-            point.timeMs = usablePoints.has(point) ? point.timeMs : null;
-        }
+        clearOtherTimes(points, isUsable ? keptPoints : []);
     }
     return isUsable ? { startMs, endMs } : null;
 }
