@@ -18,6 +18,8 @@ export interface ServiceFailure {
 export const journalApi = createApi({
     baseQuery: fakeBaseQuery<ServiceFailure>(),
     tagTypes: ALL_TAGS,
+    // The default holds back every invalidation while any request, such as a thumbnail, is pending.
+    invalidationBehavior: 'immediately',
     endpoints: () => ({}),
 });
 

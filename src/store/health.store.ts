@@ -63,7 +63,7 @@ export const {
     }),
 });
 
-/** Not a query: RTK Query would hold back every invalidation while a slow store is pending. */
+/** Not a query: the list schedules these requests itself, for the rows on screen. */
 export function useWorkoutDistanceLoader(): (workout: Workout) => Promise<number | null> {
     const dispatch = useDispatch<ThunkDispatch<unknown, ServiceContext, UnknownAction>>();
     return useCallback(
