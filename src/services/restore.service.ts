@@ -45,7 +45,6 @@ export function stageRestore(
         await deleteStagingDirectory(fileStore);
         try {
             await fileStore.createDirectory(fileStore.documentDirectoryUri + STAGING_DIRECTORY);
-            await context.systemBackup.excludeAppData();
             const backup = await stageJournal(context, file, options);
             return { backup, currentJournal };
         } catch (error) {
@@ -76,6 +75,7 @@ export async function finishRestore(context: ServiceContext): Promise<void> {
             await context.systemBackup.excludeAppData();
             await fileStore.deleteEntry(fileStore.cacheDirectoryUri + THUMBNAIL_DIRECTORY);
             await journal.write((sql) => setPendingUnits(sql, null));
+            await context.systemBackup.excludeAppData();
         }
         await deleteStagingDirectory(fileStore);
     } catch {

@@ -7,7 +7,8 @@ const UNITS_KEY = 'units';
 export async function getSettings({ journal, keyValueStore }: ServiceContext): Promise<Settings> {
     const [storedSettings, units] = await Promise.all([
         journal.read(getStoredSettings),
-        keyValueStore.getItem(UNITS_KEY),
+        // An unreadable key-value store must not keep the journal closed.
+        keyValueStore.getItem(UNITS_KEY).catch(() => null),
     ]);
     return { ...storedSettings, units: units === 'imperial' ? 'imperial' : 'metric' };
 }

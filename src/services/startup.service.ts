@@ -1,7 +1,23 @@
+import { isJournalEmpty } from '../domain/backup/status';
+import { getJournalCounts } from '../storage/backupState.repository';
 import type { ServiceContext } from './context';
 import { finishErase } from './privacy.service';
 import { finishRestore } from './restore.service';
 import { deleteTemporaryFiles } from './temporaryFiles';
+
+/**
+ * A failure keeps only an empty journal closed, so that nothing is stored without the exclusion.
+ * Closing a journal that has records would not take them off the disk. The next start tries again.
+ */
+async function excludeFromSystemBackup({ journal, systemBackup }: ServiceContext): Promise<void> {
+    try {
+        await systemBackup.excludeAppData();
+    } catch (error) {
+        if (isJournalEmpty(await journal.read(getJournalCounts))) {
+            throw error;
+        }
+    }
+}
 
 /** Runs before the first screen. Its cost must not depend on the size of the journal. */
 export async function startJournal(context: ServiceContext): Promise<void> {
@@ -10,5 +26,5 @@ export async function startJournal(context: ServiceContext): Promise<void> {
     await deleteTemporaryFiles(context);
     await context.journal.read(async () => undefined);
     await finishRestore(context);
-    await context.systemBackup.excludeAppData();
+    await excludeFromSystemBackup(context);
 }
