@@ -15,6 +15,11 @@ export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+/** False for NaN as well. */
+export function isValidCoordinate({ lat, lon }: Coordinate): boolean {
+    return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
 /** Returns the great-circle distance by the haversine formula. */
 export function getDistanceM(from: Coordinate, to: Coordinate): number {
     const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);

@@ -62,3 +62,10 @@ test('returns a valid coordinate or none for any tag values', () => {
         }),
     );
 });
+
+test.each(['0000:01:01 00:00:00', '0001:01:01 00:00:00', '9999:12:31 23:59:59'])(
+    'the placeholder date %s is no capture time',
+    (dateTime) => {
+        expect(parseExifTags({ DateTimeOriginal: dateTime }).captureTime).toBeNull();
+    },
+);

@@ -1,4 +1,4 @@
-import type { Coordinate } from './geo';
+import { isValidCoordinate, type Coordinate } from './geo';
 import type { CaptureTime, PickedMedia } from './media';
 
 /** EXIF values by tag name, with each GPS coordinate in decimal degrees. */
@@ -6,6 +6,8 @@ export type ExifTags = Record<string, unknown>;
 
 const DATE_TIME_PATTERN = /^(\d{4}):(\d{2}):(\d{2}) (\d{2}:\d{2}:\d{2})/;
 const UTC_OFFSET_PATTERN = /^[+-](0\d|1[0-4]):[0-5]\d$/;
+const MIN_YEAR = 1900;
+const MAX_YEAR = 2199;
 
 function parseCaptureTime(dateTime: unknown, utcOffset: unknown): CaptureTime | null {
     const match = typeof dateTime === 'string' ? DATE_TIME_PATTERN.exec(dateTime) : null;
@@ -14,8 +16,9 @@ function parseCaptureTime(dateTime: unknown, utcOffset: unknown): CaptureTime | 
     }
     const [, year, month, day, time] = match;
     const localTime = `${year}-${month}-${day}T${time}`;
-    // A camera without a clock writes zeros, and Date rolls 30 February over into March.
-    if (!new Date(`${localTime}Z`).toJSON()?.startsWith(localTime)) {
+    // Software without a date writes a year such as 0001, and Date rolls 30 February into March.
+    const isPlaceholder = Number(year) < MIN_YEAR || Number(year) > MAX_YEAR;
+    if (isPlaceholder || !new Date(`${localTime}Z`).toJSON()?.startsWith(localTime)) {
         return null;
     }
     const hasOffset = typeof utcOffset === 'string' && UTC_OFFSET_PATTERN.test(utcOffset);
@@ -33,10 +36,9 @@ function parseDegrees(degrees: unknown, isNegativeHemisphere: boolean): number {
 function parseCoordinate(tags: ExifTags): Coordinate | null {
     const lat = parseDegrees(tags.GPSLatitude, tags.GPSLatitudeRef === 'S');
     const lon = parseDegrees(tags.GPSLongitude, tags.GPSLongitudeRef === 'W');
-    const isInRange = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
     // Android zeroes the tags when it withholds the location, as do cameras without a fix.
     const isZero = lat === 0 && lon === 0;
-    return isInRange && !isZero ? { lat, lon } : null;
+    return isValidCoordinate({ lat, lon }) && !isZero ? { lat, lon } : null;
 }
 
 export function parseExifTags(tags: ExifTags): Pick<PickedMedia, 'captureTime' | 'coordinate'> {

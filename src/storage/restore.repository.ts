@@ -2,6 +2,7 @@ import { toByteArray } from 'base64-js';
 
 import { DamagedBackupError } from '../domain/backup/errors';
 import { RECORD_LABELS, type BackupRecord, type SectionName } from '../domain/backup/records';
+import { isValidCoordinate } from '../domain/geo';
 import type { RoutePoint } from '../domain/route/types';
 import type { SqlExecutor } from '../ports/database';
 import { insertHike } from './hike.repository';
@@ -20,10 +21,9 @@ type RecordInserters = {
 export function decodeRouteRecord(route: BackupRecord<'routes'>): RoutePoint[] | null {
     try {
         const points = decodePoints(toByteArray(route.points));
-        const isInRange = points.every(
-            ({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180,
-        );
-        return isInRange && points.length === route.pointCount ? points : null;
+        return points.every(isValidCoordinate) && points.length === route.pointCount
+            ? points
+            : null;
     } catch {
         return null;
     }

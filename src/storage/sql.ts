@@ -15,13 +15,22 @@ export type StoredRow<Entity> = {
 /** Matches a column against a list of any length, bound as one `JSON.stringify(list)` parameter. */
 export const IN_JSON_LIST = 'IN (SELECT value FROM json_each(?))';
 
+/** With the `u` flag, the surrogate range matches only a surrogate without its pair. */
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+
+/** A NUL would end the text, and a lone surrogate would come back as up to three characters. */
+function convertColumnValue(value: ColumnValue): SqlValue {
+    if (typeof value === 'string') {
+        return value.replace(UNSTORABLE_CHARACTERS, '\ufffd');
+    }
+    return typeof value === 'boolean' ? Number(value) : (value ?? null);
+}
+
 function splitColumns<Row extends Columns<Row>>(row: Row): { names: string[]; values: SqlValue[] } {
     const entries = Object.entries<ColumnValue>(row).filter(([, value]) => value !== undefined);
     return {
         names: entries.map(([name]) => name),
-        values: entries.map(([, value]) =>
-            typeof value === 'boolean' ? Number(value) : (value ?? null),
-        ),
+        values: entries.map(([, value]) => convertColumnValue(value)),
     };
 }
 

@@ -71,3 +71,11 @@ test('keeps exactly the locations outside every pause, in time order', () => {
         }),
     );
 });
+
+test('drops a location without a valid coordinate', () => {
+    const locations = [-180, NaN, 47].map((lat) => ({ lat, lon: 11, altM: null, timeMs: 0 }));
+
+    expect(buildWorkoutRoute({ locations, pauses: [], heartRateSamples: [] })).toMatchObject([
+        { lat: 47 },
+    ]);
+});

@@ -1,4 +1,4 @@
-import type { Coordinate } from '../geo';
+import { isValidCoordinate, type Coordinate } from '../geo';
 import { MAX_ALTITUDE_M, MIN_ALTITUDE_M } from '../limits';
 import type { RoutePoint } from '../route/types';
 
@@ -56,9 +56,11 @@ function getValidAltitudeM(altM: number | null): number | null {
     return altM !== null && altM >= MIN_ALTITUDE_M && altM <= MAX_ALTITUDE_M ? altM : null;
 }
 
-/** Orders the locations, drops those inside a pause, and starts a segment after each pause. */
+/** Orders the valid locations, drops those inside a pause, and starts a segment after each pause. */
 export function buildWorkoutRoute(recording: WorkoutRecording): RoutePoint[] {
-    const locations = [...recording.locations].sort((left, right) => left.timeMs - right.timeMs);
+    const locations = recording.locations
+        .filter(isValidCoordinate)
+        .sort((left, right) => left.timeMs - right.timeMs);
     const pauses = sortByStart(recording.pauses);
     const getHeartRateBpm = createHeartRateCursor(recording.heartRateSamples);
     const points: RoutePoint[] = [];
