@@ -37,6 +37,22 @@ test('deletes originals and thumbnails without a row, and nothing else', async (
     expect(listSandboxFiles(context.sandbox)).toEqual(filesInUse);
 });
 
+test.each(['%2E', '100% #1.jpg'])('deletes only the foreign file named %s', async (name) => {
+    await writeFile(`documents/journal/attachments/media/${name}`);
+
+    await cleanUpMediaFiles(context);
+
+    expect(listSandboxFiles(context.sandbox)).toEqual(filesInUse);
+});
+
+test.each(['lock', '..jpg'])('keeps the originals beside the thumbnail file %s', async (name) => {
+    await writeFile(`cache/thumbnails/small/${name}`);
+
+    await cleanUpMediaFiles(context);
+
+    expect(listSandboxFiles(context.sandbox)).toEqual(expect.arrayContaining(filesInUse));
+});
+
 test('deletes nothing when the database fails to open', async () => {
     await context.journal.runWhileClosed(() => writeFile('documents/journal/journal.db'));
 

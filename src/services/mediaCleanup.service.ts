@@ -49,12 +49,16 @@ export async function deleteAllOrphanedFiles(context: ServiceContext): Promise<v
         for (const name of await fileStore.listEntryNames(
             getThumbnailDirectoryUri(context, size),
         )) {
-            fileNames.add(name.slice(0, -THUMBNAIL_SUFFIX.length));
+            const originalName = name.slice(0, -THUMBNAIL_SUFFIX.length);
+            // A foreign file can give '', '.' or '..', which would address a whole directory.
+            if (/^[^.]/.test(originalName)) {
+                fileNames.add(originalName);
+            }
         }
     }
     await deleteOrphanedFiles(
         context,
-        [...fileNames].map((name) => MEDIA_DIRECTORY + name),
+        [...fileNames].map((name) => MEDIA_DIRECTORY + encodeURIComponent(name)),
     );
 }
 
