@@ -62,6 +62,7 @@ export async function writePhotoFile(
         height,
         durationSec: null,
         takenAt,
+        takenAtLocal: null,
         lat: null,
         lon: null,
         addedAt: takenAt,

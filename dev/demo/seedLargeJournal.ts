@@ -61,7 +61,7 @@ async function addHike(
     };
     const hike = buildHike(context.generateId(), {
         ...fields,
-        ...mergeRouteFigures(fields, route.summary),
+        ...mergeRouteFigures({}, route.summary),
     });
     await insertHike(sql, hike);
     await saveRoute(sql, hike.id, route);

@@ -13,6 +13,8 @@ export interface Media {
     height: number;
     durationSec: number | null;
     takenAt: string | null;
+    /** The `localTime` of a file that names no time zone. `takenAt` is derived from it. */
+    takenAtLocal: string | null;
     lat: number | null;
     lon: number | null;
     addedAt: string;

@@ -40,17 +40,12 @@ const BOUNDS_MARGIN_DEGREES = 0.005;
 
 /** Takes each figure from `known`, and from `computed` where `known` has none. */
 export function mergeRouteFigures(
-    known: Partial<RouteFigures> & Pick<Hike, 'durationSec'>,
+    known: Partial<RouteFigures>,
     computed: RouteFigures | null,
 ): RouteFigures {
-    const figures = Object.fromEntries(
+    return Object.fromEntries(
         ROUTE_FIGURE_NAMES.map((name) => [name, known[name] ?? computed?.[name] ?? null]),
     ) as RouteFigures;
-    const { movingTimeSec } = figures;
-    return {
-        ...figures,
-        movingTimeSec: movingTimeSec && Math.round(Math.min(movingTimeSec, known.durationSec)),
-    };
 }
 
 type LimitedFigures = { durationSec: number | null } & Partial<

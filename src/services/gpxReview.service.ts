@@ -47,7 +47,7 @@ async function reviewTrack(
     const statedFigures = getStatedFigures(track, summary);
     const figures = {
         ...statedFigures,
-        ...mergeRouteFigures({ ...statedFigures, durationSec: durationSec ?? 0 }, summary),
+        ...mergeRouteFigures(statedFigures, summary),
     };
     const { units } = await getSettings(context);
     const limitViolation = findLimitViolation({ ...summary, ...figures }, units);

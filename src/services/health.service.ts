@@ -1,4 +1,3 @@
-import { UserFacingError } from '../domain/errors';
 import {
     canSupplyRoute,
     getTimeInterval,
@@ -8,7 +7,7 @@ import {
 import type { HealthAccess, Workout } from '../domain/health/workout';
 import type { SqlExecutor } from '../ports/database';
 import { listHealthWorkoutIds } from '../storage/healthWorkout.repository';
-import { findHike } from '../storage/hike.repository';
+import { getHike } from '../storage/hike.repository';
 import { listMatchCandidates } from '../storage/hikeMatch.repository';
 import { getStoredSettings } from '../storage/settings.repository';
 import type { ServiceContext } from './context';
@@ -64,10 +63,7 @@ async function listRouteCandidates(
     workouts: Workout[],
     hikeId: string,
 ): Promise<WorkoutCandidate[]> {
-    const hike = await findHike(sql, hikeId);
-    if (!hike) {
-        throw new UserFacingError('This hike is no longer in your journal.');
-    }
+    const hike = await getHike(sql, hikeId);
     return workouts
         .filter((workout) => canSupplyRoute(workout, hike))
         .map((workout) => ({ ...workout, matchingHikeTitle: null }));

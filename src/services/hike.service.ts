@@ -1,7 +1,6 @@
-import { UserFacingError } from '../domain/errors';
 import { buildHike } from '../domain/hike';
 import { FIGURE_NAMES, type HikeChanges } from '../domain/input/hikeForm';
-import { deleteHikeRow, findHike, insertHike, updateHike } from '../storage/hike.repository';
+import { deleteHikeRow, getHike, insertHike, updateHike } from '../storage/hike.repository';
 import { listHikeMedia } from '../storage/media.repository';
 import { replacePlaceLinks } from '../storage/placeLink.repository';
 import type { ServiceContext } from './context';
@@ -36,10 +35,7 @@ export function editHike(
 ): Promise<void> {
     const { placeLinks, ...fields } = changes;
     return journal.write(async (sql) => {
-        const hike = await findHike(sql, hikeId);
-        if (!hike) {
-            throw new UserFacingError('This hike is no longer in your journal.');
-        }
+        const hike = await getHike(sql, hikeId);
         const hasChangedFigure = [...FIGURE_NAMES, 'durationSec' as const].some(
             (name) => fields[name] !== undefined,
         );

@@ -1,7 +1,13 @@
 import type { Media } from '../domain/media';
+import { resolveCaptureTimeMs } from '../domain/mediaTime';
 import type { SqlExecutor } from '../ports/database';
 import { findHike, updateHike } from '../storage/hike.repository';
-import { deleteMediaRows, listHikeMedia } from '../storage/media.repository';
+import {
+    deleteMediaRows,
+    findHikeLocation,
+    listHikeMedia,
+    setTakenAt,
+} from '../storage/media.repository';
 import type { ServiceContext } from './context';
 import { deleteOrphanedFiles } from './mediaCleanup.service';
 
@@ -26,6 +32,18 @@ export function setCover(
     { hikeId, mediaId }: CoverChoice,
 ): Promise<void> {
     return journal.write((sql) => updateHike(sql, hikeId, { coverMediaId: mediaId }));
+}
+
+/** Reads each capture time that names no time zone in the zone of the hike's location. */
+export async function updateCaptureTimes(sql: SqlExecutor, hikeId: string): Promise<void> {
+    const location = await findHikeLocation(sql, hikeId);
+    for (const { id, takenAtLocal } of await listHikeMedia(sql, hikeId)) {
+        if (takenAtLocal) {
+            const captureTime = { localTime: takenAtLocal, utcOffset: null };
+            const takenAtMs = resolveCaptureTimeMs(captureTime, location);
+            await setTakenAt(sql, id, new Date(takenAtMs).toISOString());
+        }
+    }
 }
 
 /** Commits `deleteRows`, which returns the deleted items, and only then deletes their files. */

@@ -87,6 +87,7 @@ function buildMedia(hikeId: string, file: StagedMedia, hikeLocation: Coordinate 
         height: file.height,
         durationSec: file.durationSec,
         takenAt: takenAtMs === null ? null : new Date(takenAtMs).toISOString(),
+        takenAtLocal: captureTime && !captureTime.utcOffset ? captureTime.localTime : null,
         lat: coordinate?.lat ?? null,
         lon: coordinate?.lon ?? null,
         addedAt: new Date().toISOString(),

@@ -1,9 +1,14 @@
 import { addHike } from '../../test/support/builders';
 import { buildWalk } from '../../test/support/gpxFixtures';
+import { addPhoto, buildCaptureTime } from '../../test/support/mediaBuilders';
 import { createTestContext } from '../../test/support/testContext';
 import { findHike } from '../storage/hike.repository';
 import { findRoutePoints, listRouteOutlines, prepareRoute } from '../storage/route.repository';
+import { editHike } from './hike.service';
+import { listMedia } from './media.service';
 import { attachRoute, findMatchingHike, saveRecordedHike } from './recordedHike.service';
+import { findRouteInsights } from './routeInsights.service';
+import { updateSettings } from './settings.service';
 
 const buildRoute = (getFields = () => ({})) =>
     prepareRoute(
@@ -111,9 +116,10 @@ describe('attachRoute', () => {
         await attachRoute(context, {
             hikeId: id,
             route: buildRoute(),
-            importedFigures: { distanceM: 3700, ascentM: 412 },
+            importedFigures: { distanceM: 3700, ascentM: 412, energyKcal: 900 },
         });
         expect(await context.journal.read((sql) => findHike(sql, id))).toMatchObject({
+            energyKcal: 900,
             startAt,
             durationSec,
             distanceM: 5000,
@@ -121,6 +127,38 @@ describe('attachRoute', () => {
             movingTimeSec: 3600,
             source: 'manual',
         });
+    });
+
+    test('gives the true moving time once a duration that was too short is corrected', async () => {
+        const context = createTestContext();
+        const { id: hikeId } = await addHike(context, { durationSec: 1800 });
+        await attachRoute(context, { hikeId, route: buildRoute() });
+        await editHike(context, { hikeId, changes: { durationSec: 4000 } });
+        expect((await findRouteInsights(context, hikeId)).time).toMatchObject({
+            movingTimeSec: 3600,
+            breakTimeSec: 400,
+        });
+    });
+
+    test.each([
+        [null, '2025-05-14T00:30:00.000Z'],
+        ['+02:00', '2025-05-14T07:30:00.000Z'],
+    ])('in Japan, dates a photo of 09:30 with offset %s at %s', async (utcOffset, takenAt) => {
+        const context = createTestContext();
+        const hike = await addHike(context);
+        const captureTime = buildCaptureTime('2025-05-14T09:30:00', utcOffset);
+        await addPhoto(context, hike, { captureTime });
+        const route = buildRoute((index) => ({ lat: 35.36 + index / 10_000, lon: 138.73 }));
+        await attachRoute(context, { hikeId: hike.id, route });
+        expect(await listMedia(context, hike.id)).toMatchObject([{ takenAt }]);
+    });
+
+    test("names an exceeded limit in the hiker's units", async () => {
+        const context = createTestContext();
+        await updateSettings(context, { units: 'imperial' });
+        const { id: hikeId } = await addHike(context, { distanceM: null });
+        const route = buildRoute((index) => ({ northM: index * 2000 }));
+        await expect(attachRoute(context, { hikeId, route })).rejects.toThrow('limit is 311 mi');
     });
 
     test('never replaces a route', async () => {

@@ -8,11 +8,14 @@ import {
     type RouteFigures,
 } from '../domain/recordedHike';
 import type { PreparedRoute } from '../domain/route/types';
+import type { UnitSystem } from '../domain/settings';
 import type { SqlExecutor } from '../ports/database';
-import { findHike, insertHike, updateHike } from '../storage/hike.repository';
+import { getHike, insertHike, updateHike } from '../storage/hike.repository';
 import { listMatchCandidates } from '../storage/hikeMatch.repository';
 import { hasRoute, saveRoute } from '../storage/route.repository';
 import type { ServiceContext } from './context';
+import { updateCaptureTimes } from './media.service';
+import { getSettings } from './settings.service';
 
 interface Recording {
     /** Null when unknown, which leaves only the route's fingerprint to match. */
@@ -21,8 +24,8 @@ interface Recording {
     route: PreparedRoute | null;
 }
 
-function assertWithinLimits(hike: Hike): void {
-    const violation = findLimitViolation(hike);
+function assertWithinLimits(hike: Hike, units: UnitSystem): void {
+    const violation = findLimitViolation(hike, units);
     if (violation) {
         throw new UserFacingError(violation);
     }
@@ -51,16 +54,19 @@ export async function findMatchingHike(
  * one computed from the route. Throws a `UserFacingError` that names any limit that it exceeds.
  */
 export async function saveRecordedHike(
-    { journal, generateId }: ServiceContext,
+    context: ServiceContext,
     { fields, route }: { fields: NewHike; route: PreparedRoute | null },
 ): Promise<Hike> {
-    const hike = buildHike(generateId(), {
+    const { movingTimeSec, ...figures } = mergeRouteFigures(fields, route?.summary ?? null);
+    const hike = buildHike(context.generateId(), {
         ...fields,
-        ...mergeRouteFigures(fields, route?.summary ?? null),
+        ...figures,
+        // A workout's route can run a few seconds past its end.
+        movingTimeSec: movingTimeSec && Math.min(movingTimeSec, fields.durationSec),
         importFingerprint: route?.fingerprint ?? null,
     });
-    assertWithinLimits(hike);
-    await journal.write(async (sql) => {
+    assertWithinLimits(hike, (await getSettings(context)).units);
+    await context.journal.write(async (sql) => {
         await insertHike(sql, hike);
         if (route) {
             await saveRoute(sql, hike.id, route);
@@ -70,10 +76,7 @@ export async function saveRecordedHike(
 }
 
 async function getHikeWithoutRoute(sql: SqlExecutor, hikeId: string): Promise<Hike> {
-    const hike = await findHike(sql, hikeId);
-    if (!hike) {
-        throw new UserFacingError('This hike is no longer in your journal.');
-    }
+    const hike = await getHike(sql, hikeId);
     if (await hasRoute(sql, hikeId)) {
         throw new UserFacingError('This hike already has a route.');
     }
@@ -84,27 +87,27 @@ interface RouteAttachment {
     hikeId: string;
     route: PreparedRoute;
     /** The recording's own totals, which take precedence over those computed from `route`. */
-    importedFigures?: Partial<RouteFigures>;
+    importedFigures?: Partial<RouteFigures & Pick<Hike, 'energyKcal'>>;
     healthWorkoutId?: string;
 }
 
 /** Gives a hike its first route. Only the figures that the hike lacks are filled in. */
-export function attachRoute(
-    { journal }: ServiceContext,
-    { hikeId, route, importedFigures, healthWorkoutId }: RouteAttachment,
+export async function attachRoute(
+    context: ServiceContext,
+    { hikeId, route, importedFigures = {}, healthWorkoutId }: RouteAttachment,
 ): Promise<void> {
-    return journal.write(async (sql) => {
+    const { units } = await getSettings(context);
+    await context.journal.write(async (sql) => {
         const hike = await getHikeWithoutRoute(sql, hikeId);
-        const figures = mergeRouteFigures(
-            hike,
-            mergeRouteFigures({ ...importedFigures, durationSec: hike.durationSec }, route.summary),
-        );
-        assertWithinLimits({ ...hike, ...figures });
+        const figures = mergeRouteFigures(hike, mergeRouteFigures(importedFigures, route.summary));
+        assertWithinLimits({ ...hike, ...figures }, units);
         await updateHike(sql, hikeId, {
             ...figures,
+            energyKcal: hike.energyKcal ?? importedFigures.energyKcal,
             healthWorkoutId,
             importFingerprint: route.fingerprint,
         });
         await saveRoute(sql, hikeId, route);
+        await updateCaptureTimes(sql, hikeId);
     });
 }

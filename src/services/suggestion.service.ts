@@ -1,8 +1,8 @@
-import { throwIfCancelled, UserFacingError } from '../domain/errors';
+import { throwIfCancelled } from '../domain/errors';
 import type { TaskOptions } from '../domain/progress';
 import { hasSameNameNearby, isSamePlace } from '../domain/samePlace';
 import type { HikeSuggestions, Suggestion, SuggestionAnswer } from '../domain/suggestion';
-import { findHike } from '../storage/hike.repository';
+import { getHike } from '../storage/hike.repository';
 import { listLinkedPlaces, savePlaceLink } from '../storage/placeLink.repository';
 import { findRoutePoints } from '../storage/route.repository';
 import { findOrInsertPlace } from '../storage/spot.repository';
@@ -71,9 +71,7 @@ export function answerSuggestions(
 ): Promise<void> {
     return journal.write(async (sql) => {
         for (const { hikeId, spot, choice } of answers) {
-            if (!(await findHike(sql, hikeId))) {
-                throw new UserFacingError('This hike is no longer in your journal.');
-            }
+            await getHike(sql, hikeId);
             if (choice === 'dismissed') {
                 await insertDismissal(sql, hikeId, spot);
             } else {

@@ -1,3 +1,4 @@
+import { UserFacingError } from '../domain/errors';
 import type { Hike } from '../domain/hike';
 import { foldText } from '../domain/text';
 import type { SqlExecutor } from '../ports/database';
@@ -18,6 +19,15 @@ export async function findHike(sql: SqlExecutor, hikeId: string): Promise<Hike |
         [hikeId],
     );
     return row && convertHikeRow(row);
+}
+
+/** Like `findHike`, and rejects when the hike does not exist. */
+export async function getHike(sql: SqlExecutor, hikeId: string): Promise<Hike> {
+    const hike = await findHike(sql, hikeId);
+    if (!hike) {
+        throw new UserFacingError('This hike is no longer in your journal.');
+    }
+    return hike;
 }
 
 export function insertHike(sql: SqlExecutor, hike: Hike): Promise<void> {

@@ -5,13 +5,17 @@ import type { Media } from '../domain/media';
 import type { HikeCandidate } from '../domain/mediaMatch';
 import type { SqlExecutor } from '../ports/database';
 import { convertHikeRow, HIKE_COLUMNS } from './hike.repository';
-import { getFirst, IN_JSON_LIST, insertRow, type StoredRow } from './sql';
+import { getFirst, IN_JSON_LIST, insertRow, updateRow, type StoredRow } from './sql';
 
 /** Matches the index `mediaByHike`. Media without a capture time sorts by when it was added. */
 const TIME_ORDER = 'coalesce(takenAt, addedAt), id';
 
 export function insertMedia(sql: SqlExecutor, media: Media): Promise<void> {
     return insertRow(sql, 'media', media);
+}
+
+export function setTakenAt(sql: SqlExecutor, mediaId: string, takenAt: string): Promise<void> {
+    return updateRow(sql, 'media', mediaId, { takenAt });
 }
 
 export function listHikeMedia(sql: SqlExecutor, hikeId: string): Promise<Media[]> {

@@ -32,6 +32,7 @@ export function buildMedia(fields: Partial<Media> = {}): Media {
         height: 3,
         durationSec: null,
         takenAt: null,
+        takenAtLocal: null,
         lat: null,
         lon: null,
         addedAt: '2025-06-01T00:00:00.000Z',

@@ -83,6 +83,7 @@ export const RECORD_SCHEMAS = {
         height: z.int(),
         durationSec: amount.nullable(),
         takenAt: timestamp.nullable(),
+        takenAtLocal: z.iso.datetime({ local: true, precision: 0 }).nullable(),
         lat: latitude.nullable(),
         lon: longitude.nullable(),
         addedAt: timestamp,

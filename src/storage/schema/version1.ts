@@ -56,6 +56,7 @@ CREATE TABLE media (
     height INTEGER NOT NULL,
     durationSec REAL,
     takenAt TEXT,
+    takenAtLocal TEXT,
     lat REAL,
     lon REAL,
     addedAt TEXT NOT NULL

@@ -49,6 +49,7 @@ export async function addMediaBytes(
         height: 32,
         durationSec: null,
         takenAt: '2025-05-14T09:00:00.000Z',
+        takenAtLocal: '2025-05-14T11:00:00',
         lat: 47.51,
         lon: 11.001,
         addedAt: '2025-05-15T18:00:00.000Z',
