@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { addHike } from '../test/support/builders';
 import { fillField, pressButton, renderApp } from '../test/support/renderApp';
 import { createTestContext } from '../test/support/testContext';
+import { App } from './App';
 import { SCHEMA_VERSION } from './storage/migrations';
 
 test('a newer journal gets an explanation instead of the tabs', async () => {
@@ -30,6 +32,20 @@ test('the error boundary returns to the hikes after a render error', async () =>
 
     expect(await screen.findByText('No hikes yet')).toBeOnTheScreen();
     consoleError.mockRestore();
+});
+
+test('a remounted app keeps its journal connection', async () => {
+    const { adapters } = await renderApp();
+    const openDatabase = jest.spyOn(adapters.databaseDriver, 'openDatabase');
+
+    screen.rerender(
+        <SafeAreaProvider>
+            <App key="recreated activity" adapters={adapters} />
+        </SafeAreaProvider>,
+    );
+
+    expect(await screen.findByText('No hikes yet')).toBeOnTheScreen();
+    expect(openDatabase).not.toHaveBeenCalled();
 });
 
 test('a search without a match says so', async () => {

@@ -32,10 +32,9 @@ export async function openJournalDatabase(
     await adapters.fileStore.createDirectory(directoryUri);
     const database = await adapters.databaseDriver.openDatabase(directoryUri, JOURNAL_FILE_NAME);
     try {
-        // The exclusive locking mode lets WAL work without a shared-memory file.
-        await database.execute(
-            'PRAGMA locking_mode = EXCLUSIVE; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
-        );
+        // No exclusive locking mode: on Android, expo-sqlite leaves the connection open after a
+        // JavaScript reload, and its lock would block the next one.
+        await database.execute('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
         await migrateDatabase(database);
         await database.execute('PRAGMA journal_mode = WAL');
         return database;

@@ -44,6 +44,8 @@ export function createNodeDatabaseDriver(sandbox: Sandbox): DatabaseDriver {
             rmSync(`${filePath}.lock`, { recursive: true, force: true });
             const connection = openNodeDatabase(filePath);
             connectionsByPath.set(filePath, connection);
+            // node-sqlite3-wasm has no shared memory, which WAL needs in the normal locking mode.
+            await connection.execute('PRAGMA locking_mode = EXCLUSIVE');
             return connection;
         },
     };
