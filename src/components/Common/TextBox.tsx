@@ -35,6 +35,8 @@ export function TextBox({
             // The library's ref exposes TextInput's focus and blur under another type.
             ref={ref as InputProps['ref'] & undefined}
             rightIcon={suffixText}
+            // iOS scrolls a form to its focused multiline input only if the input cannot scroll.
+            scrollEnabled={false}
             inputContainerStyle={[
                 isOnCard && styles.outlined,
                 isFocused && styles.focused,
