@@ -1,12 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ExportableHike } from '../../domain/export/types';
 import { formatDistance } from '../../domain/format';
 import { formatShortDate } from '../../domain/formatDate';
 import { foldText, getSearchTerms } from '../../domain/text';
 import { useUnits } from '../../store/settings.store';
+import { SCREEN_MARGIN } from '../../theme/metrics';
 import { ListCell } from '../Common/Card';
 import { useLayoutStyles } from '../Common/layout.style';
 import { ListRow } from '../Common/ListRow';
@@ -23,6 +25,7 @@ interface ExportHikeListProps {
 export function ExportHikeList({ hikes, onSelect }: ExportHikeListProps): ReactElement {
     const styles = useStyles();
     const layoutStyles = useLayoutStyles();
+    const insets = useSafeAreaInsets();
     const units = useUnits();
     const [searchText, setSearchText] = useState('');
     const candidates = useMemo(
@@ -54,7 +57,10 @@ export function ExportHikeList({ hikes, onSelect }: ExportHikeListProps): ReactE
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            contentContainerStyle={layoutStyles.listContent}
+            contentContainerStyle={{
+                ...layoutStyles.listContent,
+                paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN),
+            }}
             ListHeaderComponent={
                 <View style={styles.searchField}>
                     <SearchField
