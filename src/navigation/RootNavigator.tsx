@@ -32,6 +32,9 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26 a swipe anywhere goes back, which competes with a drag on a chart or a map. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** Every screen is a card: on iOS a modal presentation would cover the sheets and toasts. */
 export function RootNavigator(): ReactElement {
     const colors = useColors();
@@ -42,9 +45,17 @@ export function RootNavigator(): ReactElement {
             <BottomSheetModalProvider>
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
                     <Stack.Screen name="Tabs" component={Tabs} />
-                    <Stack.Screen name="HikeDetail" component={HikeDetailScreen} />
+                    <Stack.Screen
+                        name="HikeDetail"
+                        component={HikeDetailScreen}
+                        options={EDGE_SWIPE_OPTIONS}
+                    />
                     <Stack.Screen name="HikeEditor" component={HikeEditorScreen} />
-                    <Stack.Screen name="RouteMap" component={RouteMapScreen} />
+                    <Stack.Screen
+                        name="RouteMap"
+                        component={RouteMapScreen}
+                        options={EDGE_SWIPE_OPTIONS}
+                    />
                     <Stack.Screen name="MaxHeartRate" component={MaxHeartRateScreen} />
                     <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
                     <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
