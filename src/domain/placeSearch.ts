@@ -31,6 +31,20 @@ const KIND_WORDS: [PlaceKind, RegExp][] = [
     ['waterfall', /^(waterfalls?|falls)$/],
 ];
 
+const ABBREVIATIONS = new Map([
+    ['mt', 'mount'],
+    ['mtn', 'mountain'],
+    ['st', 'saint'],
+]);
+
+/** Returns `terms`, and for a text such as "mt whitney" also its written-out form. */
+export function listSpellings(terms: string[]): string[][] {
+    const hasAbbreviation = terms.length > 1 && terms.some((term) => ABBREVIATIONS.has(term));
+    return hasAbbreviation
+        ? [terms, terms.map((term) => ABBREVIATIONS.get(term) ?? term)]
+        : [terms];
+}
+
 /** Returns the kind that the whole search text names, as "huts" does. */
 export function findKindByWord(terms: string[]): PlaceKind | undefined {
     return KIND_WORDS.find(([, pattern]) => pattern.test(terms.join(' ')))?.[0];
@@ -61,13 +75,15 @@ function getMatchScore(name: string, terms: string[]): number {
 /** When only an alternate name matches, it is appended, so the hiker sees why the place is listed. */
 function matchNames(
     { spot, alternateNames }: SearchCandidate,
-    terms: string[],
+    spellings: string[][],
 ): { name: string; score: number } {
-    const score = getMatchScore(spot.name, terms);
+    const getBestScore = (name: string): number =>
+        Math.max(...spellings.map((terms) => getMatchScore(name, terms)));
+    const score = getBestScore(spot.name);
     const alternate = maxBy(
         alternateNames.map((name) => ({
             name: `${spot.name} (${name})`,
-            score: getMatchScore(name, terms) - ALTERNATE_NAME_PENALTY,
+            score: getBestScore(name) - ALTERNATE_NAME_PENALTY,
         })),
         'score',
     );
@@ -91,9 +107,10 @@ export function rankCandidates(
     center?: Coordinate,
 ): Spot[] {
     const searchedKind = findKindByWord(terms);
+    const spellings = listSpellings(terms);
     const results = uniqBy(candidates, ({ spot }) => spot.providerId).map((candidate) => {
         const { spot, alternateNames } = candidate;
-        const { name, score } = matchNames(candidate, terms);
+        const { name, score } = matchNames(candidate, spellings);
         const proximityScore = center ? getProximityScore(getDistanceM(center, spot)) : 0;
         const isNearbyOfKind = spot.kind === searchedKind && proximityScore > 0;
         const relevanceScore = isNearbyOfKind

@@ -34,6 +34,14 @@ test.each(['aiguille', "l'aig", 'l’Aiguille', 'laiguille'])(
     },
 );
 
+test.each([
+    ['Mt. St Helens', 'Mount Saint Helens'],
+    ['mt biei', 'Mt. Biei'],
+    ['passo st', 'Passo Stelvio'],
+])('the abbreviation in "%s" finds %s', async (text, name) => {
+    expect(await searchNames(createIndex([`${name},summit,45,6,,`]), text)).toEqual([name]);
+});
+
 test('does not match the middle of a word', async () => {
     expect(await searchNames(seedIndex, 'glockner')).toEqual([]);
 });

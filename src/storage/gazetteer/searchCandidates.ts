@@ -1,7 +1,7 @@
 import type { Coordinate } from '../../domain/geo';
 import { PLACE_KINDS } from '../../domain/place';
 import { getSearchableWords } from '../../domain/placeName';
-import { findKindByWord, hasEveryPrefix } from '../../domain/placeSearch';
+import { findKindByWord, hasEveryPrefix, listSpellings } from '../../domain/placeSearch';
 import type { SqlExecutor } from '../../ports/database';
 import type { GazetteerRow } from './format';
 import { listMatches, listMatchesInCircle, listPlacesInArea, readFrequentWords } from './queries';
@@ -61,7 +61,10 @@ export async function listSearchCandidates(
     terms: string[],
     center?: Coordinate,
 ): Promise<GazetteerRow[]> {
-    const nameMatches = await listNameMatches(sql, terms, center);
+    const nameMatches: GazetteerRow[] = [];
+    for (const spelling of listSpellings(terms)) {
+        nameMatches.push(...(await listNameMatches(sql, spelling, center)));
+    }
     const kind = findKindByWord(terms);
     if (!kind || !center) {
         return nameMatches;
