@@ -106,7 +106,7 @@ export function isSameHike(left: HikeExtent, right: HikeExtent): boolean {
 }
 
 /** True for two copies of one recording, and for two recordings of one hike. */
-export function isSameRecording(left: PreparedRoute, right: PreparedRoute): boolean {
+function isSameRecording(left: PreparedRoute, right: PreparedRoute): boolean {
     const [leftExtent, rightExtent] = [left, right].map(({ summary, outline: { bounds } }) => {
         const { startAt, durationSec } = summary;
         return startAt && durationSec ? { startAt, durationSec, bounds } : null;
@@ -114,6 +114,22 @@ export function isSameRecording(left: PreparedRoute, right: PreparedRoute): bool
     return leftExtent && rightExtent
         ? isSameHike(leftExtent, rightExtent)
         : left.fingerprint === right.fingerprint;
+}
+
+/** Returns a function that tells whether a route repeats one that it was given earlier. */
+export function createRepeatDetector(): (route: PreparedRoute) => boolean {
+    const routesByBucket = new Map<number | string, PreparedRoute[]>();
+    return (route) => {
+        // Two hikes that overlap start within `MAX_DURATION_SEC`, so in one bucket or adjacent ones.
+        const { startAt } = route.summary;
+        const index = startAt ? Math.floor(Date.parse(startAt) / 1000 / MAX_DURATION_SEC) : null;
+        const buckets = index === null ? [route.fingerprint] : [index, index - 1, index + 1];
+        const isRepeat = buckets.some((bucket) =>
+            routesByBucket.get(bucket)?.some((other) => isSameRecording(other, route)),
+        );
+        routesByBucket.set(buckets[0], [...(routesByBucket.get(buckets[0]) ?? []), route]);
+        return isRepeat;
+    };
 }
 
 /** "Morning hike", by the hour of `startAt` in the device's time zone. */

@@ -16,7 +16,11 @@ import type { GpxFileReview, GpxHike, GpxRefusedTrack } from '../domain/gpx/revi
 import type { GpxDocument, GpxTrack } from '../domain/gpx/types';
 import { convertWaypoint } from '../domain/gpx/waypoints';
 import type { TaskOptions } from '../domain/progress';
-import { findLimitViolation, isSameRecording, mergeRouteFigures } from '../domain/recordedHike';
+import {
+    createRepeatDetector,
+    findLimitViolation,
+    mergeRouteFigures,
+} from '../domain/recordedHike';
 import type { PickedFile } from '../ports/filePicker';
 import { prepareRouteInStages } from '../storage/route.repository';
 import type { ServiceContext } from './context';
@@ -115,7 +119,7 @@ async function reviewEachFile(
     { signal, onProgress }: TaskOptions,
 ): Promise<GpxFileReview[]> {
     const reviews: GpxFileReview[] = [];
-    const earlierHikes: GpxHike[] = [];
+    const detectRepeat = createRepeatDetector();
     const yieldToScreen = createYielder();
     for (const [fileIndex, file] of files.entries()) {
         const review = await reviewFile(context, file, {
@@ -128,8 +132,7 @@ async function reviewEachFile(
                 }),
         });
         for (const hike of review.hikes) {
-            hike.isRepeat = earlierHikes.some(({ route }) => isSameRecording(route, hike.route));
-            earlierHikes.push(hike);
+            hike.isRepeat = detectRepeat(hike.route);
             await yieldToScreen();
         }
         throwIfCancelled(signal);

@@ -1,5 +1,3 @@
-import { getCircleBounds } from '../domain/circleBounds';
-import { getDistanceM } from '../domain/geo';
 import type { Place } from '../domain/place';
 import { splitIntoStretches } from '../domain/route/stretches';
 import type { RoutePoint } from '../domain/route/types';
@@ -11,7 +9,7 @@ import {
     type Passage,
     type Suggestion,
 } from '../domain/suggestion';
-import { listPlacesByLatitude } from '../storage/suggestion.repository';
+import { listPlacesNear } from '../storage/place.repository';
 import type { ServiceContext } from './context';
 import { createYielder } from './scheduling';
 
@@ -26,12 +24,10 @@ export async function findRoutePlaces(
     for (const [stretchIndex, stretch] of splitIntoStretches(points).entries()) {
         const [center] = stretch.points;
         const radiusM = stretch.radiusM + MAX_OFFSET_M;
-        const { minLat, maxLat } = getCircleBounds(center, radiusM);
-        const [spots, places] = await Promise.all([
+        const [spots, nearbyPlaces] = await Promise.all([
             placeIndex.findNearbyPlaces(center.lat, center.lon, radiusM),
-            journal.read((sql) => listPlacesByLatitude(sql, minLat, maxLat)),
+            journal.read((sql) => listPlacesNear(sql, center, radiusM)),
         ]);
-        const nearbyPlaces = places.filter((place) => getDistanceM(center, place) <= radiusM);
         savedPlaces.push(...nearbyPlaces);
         passages.push(...listPassages(stretch, stretchIndex, [...nearbyPlaces, ...spots]));
         await yieldToUi();

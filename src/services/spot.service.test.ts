@@ -49,3 +49,17 @@ test('recognises a place across the 180° meridian', async () => {
     const place = await addPlace(context, { ...spot, providerId: null, lon: 179.9995 });
     expect((await saveSpot(context, { ...spot, lon: -179.9995 })).id).toBe(place.id);
 });
+
+test('finds a saved place across the 180° meridian', async () => {
+    const context = createTestContext();
+    const spot = {
+        name: 'Des Voeux Peak',
+        kind: 'summit',
+        lat: -16.8,
+        altM: null,
+        providerId: null,
+    };
+    const place = await saveSpot(context, { ...spot, lon: -179.999 });
+
+    expect(await saveSpot(context, { ...spot, lon: 179.999 })).toEqual(place);
+});

@@ -1,3 +1,5 @@
+import { getCircleBounds } from '../domain/circleBounds';
+import { getDistanceM, type Coordinate } from '../domain/geo';
 import type { Place, PlaceSummary } from '../domain/place';
 import { foldText } from '../domain/text';
 import type { SqlExecutor } from '../ports/database';
@@ -7,6 +9,20 @@ export const PLACE_COLUMNS = 'id, name, kind, lat, lon, altM, providerId, notes,
 
 export function findPlace(sql: SqlExecutor, placeId: string): Promise<Place | null> {
     return getFirst<Place>(sql, `SELECT ${PLACE_COLUMNS} FROM places WHERE id = ?`, [placeId]);
+}
+
+export async function listPlacesNear(
+    sql: SqlExecutor,
+    center: Coordinate,
+    radiusM: number,
+): Promise<Place[]> {
+    const { minLat, maxLat, minLon, maxLon } = getCircleBounds(center, radiusM);
+    const places = await sql.getAll<Place>(
+        `SELECT ${PLACE_COLUMNS} FROM places
+         WHERE lat BETWEEN ?1 AND ?2 AND (lon BETWEEN ?3 AND ?4 OR lon <= ?4 - 360)`,
+        [minLat, maxLat, minLon, maxLon],
+    );
+    return places.filter((place) => getDistanceM(center, place) <= radiusM);
 }
 
 /** Returns every saved place, highest first. */

@@ -1,18 +1,19 @@
 import minBy from 'lodash/minBy';
 
-import { getDistanceM, METERS_PER_DEGREE } from '../domain/geo';
+import { getDistanceM } from '../domain/geo';
 import { buildPlace, type Place, type Spot } from '../domain/place';
 import { isSamePlace, SAME_PLACE_DISTANCE_M } from '../domain/samePlace';
 import type { SqlExecutor } from '../ports/database';
-import { insertPlace, PLACE_COLUMNS } from './place.repository';
+import { insertPlace, listPlacesNear, PLACE_COLUMNS } from './place.repository';
 
 /** Returns the nearest saved place that `isSamePlace` accepts for `spot`. */
-export async function findSamePlace(sql: SqlExecutor, spot: Spot): Promise<Place | null> {
-    const latMargin = SAME_PLACE_DISTANCE_M / METERS_PER_DEGREE;
-    const candidates = await sql.getAll<Place>(
-        `SELECT ${PLACE_COLUMNS} FROM places WHERE providerId = ? OR lat BETWEEN ? AND ?`,
-        [spot.providerId, spot.lat - latMargin, spot.lat + latMargin],
-    );
+async function findSamePlace(sql: SqlExecutor, spot: Spot): Promise<Place | null> {
+    const candidates = [
+        ...(await sql.getAll<Place>(`SELECT ${PLACE_COLUMNS} FROM places WHERE providerId = ?`, [
+            spot.providerId,
+        ])),
+        ...(await listPlacesNear(sql, spot, SAME_PLACE_DISTANCE_M)),
+    ];
     const matches = candidates.filter((place) => isSamePlace(place, spot));
     return minBy(matches, (place) => getDistanceM(place, spot)) ?? null;
 }

@@ -1,8 +1,6 @@
-import type { Place } from '../domain/place';
 import type { NamedCoordinate } from '../domain/samePlace';
 import type { HikeSuggestions } from '../domain/suggestion';
 import type { SqlExecutor } from '../ports/database';
-import { PLACE_COLUMNS } from './place.repository';
 
 /** Returns the newest first. */
 export function listHikesWithRoute(sql: SqlExecutor): Promise<HikeSuggestions['hike'][]> {
@@ -10,17 +8,6 @@ export function listHikesWithRoute(sql: SqlExecutor): Promise<HikeSuggestions['h
         `SELECT id, title, startAt FROM hikes JOIN routeOutlines ON hikeId = id
          ORDER BY startAt DESC, id DESC`,
     );
-}
-
-export function listPlacesByLatitude(
-    sql: SqlExecutor,
-    minLat: number,
-    maxLat: number,
-): Promise<Place[]> {
-    return sql.getAll(`SELECT ${PLACE_COLUMNS} FROM places WHERE lat BETWEEN ? AND ?`, [
-        minLat,
-        maxLat,
-    ]);
 }
 
 export function listDismissals(sql: SqlExecutor, hikeId: string): Promise<NamedCoordinate[]> {
