@@ -15,6 +15,9 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
     }
 }
 
+export const STORAGE_FULL_MESSAGE =
+    'Not enough storage. Free up some space on your phone and try again.';
+
 const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|out of space|enough space/i;
 
 export function getUserMessage(
@@ -25,7 +28,7 @@ export function getUserMessage(
         return error.message;
     }
     if (DISK_FULL_PATTERN.test(String(error))) {
-        return 'Not enough storage. Free up some space on your phone and try again.';
+        return STORAGE_FULL_MESSAGE;
     }
     return fallbackMessage;
 }

@@ -54,3 +54,14 @@ export function getBounds(coordinates: readonly Coordinate[]): Bounds {
     const lonOffset = minLon < -180 ? 360 : 0;
     return { minLat, maxLat, minLon: minLon + lonOffset, maxLon: maxLon + lonOffset };
 }
+
+/** On a plane, returns the fraction of a leg at which it comes nearest to the origin. */
+export function getNearestFraction(
+    startX: number,
+    startY: number,
+    legX: number,
+    legY: number,
+): number {
+    const projection = -(startX * legX + startY * legY) / (legX * legX + legY * legY || 1);
+    return Math.min(1, Math.max(0, projection));
+}

@@ -2,7 +2,7 @@ import { isValidCoordinate, type Coordinate } from './geo';
 import type { CaptureTime, PickedMedia } from './media';
 
 /** EXIF values by tag name, with each GPS coordinate in decimal degrees. */
-export type ExifTags = Record<string, unknown>;
+type ExifTags = Record<string, unknown>;
 
 const DATE_TIME_PATTERN = /^(\d{4}):(\d{2}):(\d{2}) (\d{2}:\d{2}:\d{2})/;
 const UTC_OFFSET_PATTERN = /^[+-](0\d|1[0-4]):[0-5]\d$/;

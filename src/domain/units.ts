@@ -1,6 +1,6 @@
 import type { UnitSystem } from './settings';
 
-export interface LengthUnit {
+interface LengthUnit {
     symbol: string;
     meters: number;
 }

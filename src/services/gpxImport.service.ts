@@ -21,7 +21,7 @@ export async function importGpxSelection(
         placeCount: 0,
         placesErrorMessage: null,
     };
-    const yieldToScreen = createYielder();
+    const yieldToEventLoop = createYielder();
     for (const [index, { hike, timing }] of hikes.entries()) {
         if (signal?.aborted) {
             return result;
@@ -38,14 +38,14 @@ export async function importGpxSelection(
         } catch (error) {
             result.errorMessagesByKey[key] = getUserMessage(error);
         }
-        await yieldToScreen();
+        await yieldToEventLoop();
     }
     try {
         await context.journal.write(async (sql) => {
             for (const spot of waypoints) {
                 throwIfCancelled(signal);
                 await findOrInsertPlace(sql, spot, context.generateId());
-                await yieldToScreen();
+                await yieldToEventLoop();
             }
         });
         result.placeCount = waypoints.length;

@@ -79,13 +79,13 @@ async function reviewDocument(
     if (document.tracks.length + document.waypoints.length === 0) {
         throw new UserFacingError(REFUSALS.noContent);
     }
-    const yieldToScreen = createYielder();
+    const yieldToEventLoop = createYielder();
     const results: (GpxHike | GpxRefusedTrack)[] = [];
     for (const track of document.tracks) {
         throwIfCancelled(signal);
         const givenTitle = findTrackTitle(track, document);
         results.push(await reviewTrack(context, track, givenTitle, fileName, signal));
-        await yieldToScreen();
+        await yieldToEventLoop();
     }
     return {
         fileName,
@@ -120,7 +120,7 @@ async function reviewEachFile(
 ): Promise<GpxFileReview[]> {
     const reviews: GpxFileReview[] = [];
     const detectRepeat = createRepeatDetector();
-    const yieldToScreen = createYielder();
+    const yieldToEventLoop = createYielder();
     for (const [fileIndex, file] of files.entries()) {
         const review = await reviewFile(context, file, {
             signal,
@@ -133,7 +133,7 @@ async function reviewEachFile(
         });
         for (const hike of review.hikes) {
             hike.isRepeat = detectRepeat(hike.route);
-            await yieldToScreen();
+            await yieldToEventLoop();
         }
         throwIfCancelled(signal);
         reviews.push(review);

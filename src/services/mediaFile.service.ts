@@ -1,4 +1,4 @@
-import { UserFacingError } from '../domain/errors';
+import { STORAGE_FULL_MESSAGE, UserFacingError } from '../domain/errors';
 import type { Coordinate } from '../domain/geo';
 import {
     MAX_VIDEO_DURATION_SEC,
@@ -24,9 +24,7 @@ const EXTENSION_PATTERN = /\.[a-z\d]{1,5}$/i;
 export async function assertFreeSpace({ fileStore }: ServiceContext): Promise<void> {
     const freeSpaceBytes = await fileStore.getFreeSpaceBytes();
     if (freeSpaceBytes !== null && freeSpaceBytes < MIN_FREE_SPACE_BYTES) {
-        throw new UserFacingError(
-            'Not enough storage. Free up some space on your phone and try again.',
-        );
+        throw new UserFacingError(STORAGE_FULL_MESSAGE);
     }
 }
 

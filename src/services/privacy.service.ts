@@ -1,13 +1,18 @@
 import { getUserMessage, UserFacingError } from '../domain/errors';
 import type { StorageSummary } from '../domain/storageSummary';
 import { deleteStagingDirectory } from '../storage/journalSwitch';
-import { ERASED_DIRECTORY, GAZETTEER_DIRECTORY, JOURNAL_DIRECTORY, THUMBNAIL_DIRECTORY } from '../storage/paths';
-import { selectStorageSummary } from '../storage/storageSummary.repository';
+import {
+    ERASED_DIRECTORY,
+    GAZETTEER_DIRECTORY,
+    JOURNAL_DIRECTORY,
+    THUMBNAIL_DIRECTORY,
+} from '../storage/paths';
+import { readStorageSummary } from '../storage/storageSummary.repository';
 import type { ServiceContext } from './context';
 import { tryDeleteEntry } from './temporaryFiles';
 
 export function getStorageSummary({ journal }: ServiceContext): Promise<StorageSummary> {
-    return journal.read(selectStorageSummary);
+    return journal.read(readStorageSummary);
 }
 
 /** Keeps the gazetteer, which may be open and holds nothing of the hiker's. */
@@ -54,7 +59,9 @@ export function eraseAllData(context: ServiceContext): Promise<void> {
     return context.runWithMediaLock(() =>
         context.journal.runWhileClosed(async () => {
             await commitErase(context).catch((cause: unknown) => {
-                throw new UserFacingError(`Nothing was erased. ${getUserMessage(cause)}`, { cause });
+                throw new UserFacingError(`Nothing was erased. ${getUserMessage(cause)}`, {
+                    cause,
+                });
             });
             await finishErase(context).catch((cause: unknown) => {
                 throw new UserFacingError(

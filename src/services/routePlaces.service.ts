@@ -18,7 +18,7 @@ export async function findRoutePlaces(
     { journal, placeIndex }: ServiceContext,
     points: readonly RoutePoint[],
 ): Promise<Suggestion[]> {
-    const yieldToUi = createYielder();
+    const yieldToEventLoop = createYielder();
     const passages: Passage[] = [];
     const savedPlaces: Place[] = [];
     for (const [stretchIndex, stretch] of splitIntoStretches(points).entries()) {
@@ -30,7 +30,7 @@ export async function findRoutePlaces(
         ]);
         savedPlaces.push(...nearbyPlaces);
         passages.push(...listPassages(stretch, stretchIndex, [...nearbyPlaces, ...spots]));
-        await yieldToUi();
+        await yieldToEventLoop();
     }
     return buildSuggestions(passages, savedPlaces);
 }

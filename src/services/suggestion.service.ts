@@ -43,13 +43,13 @@ export async function scanHikes(
 ): Promise<HikeSuggestions[]> {
     const allHikes = await context.journal.read(listHikesWithRoute);
     const hikes = hikeIds ? allHikes.filter(({ id }) => hikeIds.includes(id)) : allHikes;
-    const yieldToUi = createYielder();
+    const yieldToEventLoop = createYielder();
     const results: HikeSuggestions[] = [];
     for (const [index, hike] of hikes.entries()) {
         throwIfCancelled(signal);
         onProgress?.({ completedCount: index, totalCount: hikes.length, label: hike.title });
         results.push({ hike, suggestions: await listSuggestions(context, hike.id) });
-        await yieldToUi();
+        await yieldToEventLoop();
     }
     return results.filter(({ suggestions }) => suggestions.length > 0);
 }

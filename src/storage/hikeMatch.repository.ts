@@ -4,7 +4,7 @@ import { MAX_DURATION_SEC } from '../domain/limits';
 import type { HikeExtent } from '../domain/recordedHike';
 import type { SqlExecutor } from '../ports/database';
 
-export type MatchCandidate = HikeExtent & Pick<Hike, 'id' | 'title' | 'importFingerprint'>;
+type MatchCandidate = HikeExtent & Pick<Hike, 'id' | 'title' | 'importFingerprint'>;
 
 type CandidateRow = Omit<MatchCandidate, 'bounds'> & (Bounds | Record<keyof Bounds, null>);
 

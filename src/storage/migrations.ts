@@ -8,7 +8,7 @@ const MIGRATIONS: readonly string[] = [SCHEMA_VERSION_1];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-export class NewerJournalError extends UserFacingError {
+class NewerJournalError extends UserFacingError {
     constructor() {
         super(
             'This journal was saved by a newer version of Ridgebook. Update the app to open it. Nothing has been changed.',

@@ -1,7 +1,7 @@
 import type { StorageSummary, StoredItems } from '../domain/storageSummary';
 import type { SqlExecutor } from '../ports/database';
 
-export async function selectStorageSummary(sql: SqlExecutor): Promise<StorageSummary> {
+export async function readStorageSummary(sql: SqlExecutor): Promise<StorageSummary> {
     const countMedia = `SELECT count(*) AS count, total(sizeBytes) AS sizeBytes FROM media WHERE type = ?`;
     const [photos] = await sql.getAll<StoredItems>(countMedia, ['photo']);
     const [videos] = await sql.getAll<StoredItems>(countMedia, ['video']);

@@ -6,6 +6,10 @@ import type { ServiceContext } from '../services/context';
 export const ALL_TAGS = ['Hike', 'Route', 'Media', 'Place', 'Settings'] as const;
 export type Tag = (typeof ALL_TAGS)[number];
 
+export const NO_TAGS: readonly Tag[] = [];
+/** Attaching a route also changes the capture times of the hike's media. */
+export const IMPORT_TAGS: readonly Tag[] = ['Hike', 'Route', 'Place', 'Media'];
+
 /** The `error` of a query or mutation. `message` is written for the hiker. */
 export interface ServiceFailure {
     message: string;

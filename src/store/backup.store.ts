@@ -10,10 +10,9 @@ import {
     type GpxExportRequest,
 } from '../services/export.service';
 import { commitRestore, discardStagedRestore, stageRestore } from '../services/restore.service';
-import { ALL_TAGS, createQueryFunction, journalApi, type Tag } from './api';
+import { ALL_TAGS, createQueryFunction, journalApi, NO_TAGS, type Tag } from './api';
 import { useTask, type Task } from './useTask';
 
-const NO_TAGS: Tag[] = [];
 const SETTINGS_TAGS: Tag[] = ['Settings'];
 
 export const {

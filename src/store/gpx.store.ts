@@ -2,11 +2,8 @@ import type { GpxFileReview, GpxHike, GpxImportResult, GpxSelection } from '../d
 import type { PickedFile } from '../ports/filePicker';
 import { attachGpxRoute, importGpxSelection } from '../services/gpxImport.service';
 import { reviewGpxFiles } from '../services/gpxReview.service';
-import type { Tag } from './api';
+import { IMPORT_TAGS, NO_TAGS } from './api';
 import { useTask, type Task } from './useTask';
-
-const NO_TAGS: Tag[] = [];
-const IMPORT_TAGS: Tag[] = ['Hike', 'Route', 'Place'];
 
 export function useReviewGpxFilesTask(): Task<PickedFile[], GpxFileReview[]> {
     return useTask(reviewGpxFiles, NO_TAGS);

@@ -17,12 +17,10 @@ import {
     importWorkouts,
     type HealthImportResult,
 } from '../services/healthImport.service';
-import { createQueryFunction, journalApi, type Tag } from './api';
+import { createQueryFunction, IMPORT_TAGS, journalApi } from './api';
 import { useTask, type Task } from './useTask';
 
 export type { HealthImportResult };
-
-const IMPORT_TAGS: Tag[] = ['Hike', 'Route', 'Place'];
 
 /** The health store changes outside the app, so its queries are dropped when the screen closes. */
 export const {

@@ -21,12 +21,11 @@ import {
     loadThumbnail,
     type ThumbnailRequest,
 } from '../services/thumbnail.service';
-import { createQueryFunction, journalApi } from './api';
+import { createQueryFunction, journalApi, NO_TAGS } from './api';
 import { useGetHikeOverviewQuery } from './hike.store';
 import { useTask, type Task } from './useTask';
 
 const MEDIA_TAGS = ['Media'] as const;
-const NO_TAGS = [] as const;
 
 const mediaApi = journalApi.injectEndpoints({
     endpoints: (build) => ({

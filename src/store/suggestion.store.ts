@@ -5,10 +5,8 @@ import {
     listSuggestions,
     scanHikes,
 } from '../services/suggestion.service';
-import { createQueryFunction, journalApi, type Tag } from './api';
+import { createQueryFunction, journalApi, NO_TAGS } from './api';
 import { useTask, type Task } from './useTask';
-
-const NO_TAGS: Tag[] = [];
 
 export const { useListSuggestionsQuery, useHasSuggestionsMutation, useAnswerSuggestionsMutation } =
     journalApi.injectEndpoints({

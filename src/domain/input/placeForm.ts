@@ -12,7 +12,7 @@ import { getAltitudeFormat } from './hikeForm';
 import type { ParseResult } from './parseResult';
 import { parseNameInput, parseNotesInput } from './text';
 
-export interface PlaceFormValues {
+interface PlaceFormValues {
     name: string;
     kind: PlaceKind;
     coordinate: string;

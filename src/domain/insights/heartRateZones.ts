@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { RoutePoint } from '../route/types';
 
-export interface HeartRateZone {
+interface HeartRateZone {
     name: string;
     /** Inclusive. Null for the first zone, like `maxBpm` for the last. */
     minBpm: number | null;

@@ -1,4 +1,10 @@
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, unwrapLongitude, type Coordinate } from '../geo';
+import {
+    getNearestFraction,
+    METERS_PER_DEGREE,
+    RADIANS_PER_DEGREE,
+    unwrapLongitude,
+    type Coordinate,
+} from '../geo';
 import type { Track } from './track';
 
 /**
@@ -20,8 +26,7 @@ export function findDistanceAlongTrack(
         const y = coordinate.lat - lats[index];
         const stepX = (lons[nextIndex] - lons[index]) * lonScale;
         const stepY = lats[nextIndex] - lats[index];
-        const projection = (x * stepX + y * stepY) / (stepX * stepX + stepY * stepY || 1);
-        const fraction = Math.min(1, Math.max(0, projection));
+        const fraction = getNearestFraction(-x, -y, stepX, stepY);
         const squaredOffset = (x - stepX * fraction) ** 2 + (y - stepY * fraction) ** 2;
         if (squaredOffset < minSquaredOffset) {
             minSquaredOffset = squaredOffset;

@@ -13,7 +13,7 @@ import { formatGrade } from './formatInsights';
 import type { RouteInsights } from './routeInsights';
 import type { RouteSample } from './sample';
 
-export interface ReadoutItem {
+interface ReadoutItem {
     label: string;
     text: string;
     /** Reserves the column's width, so that the columns do not move during a drag. */

@@ -23,12 +23,12 @@ export interface RoutePlace {
     sample: RouteSample | null;
 }
 
-export interface AltitudeExtreme {
+interface AltitudeExtreme {
     altM: number;
     distanceM: number;
 }
 
-export interface TimeInsights {
+interface TimeInsights {
     movingTimeSec: number;
     breakTimeSec: number;
     movingPaceSecPerKm: number | null;

@@ -1,14 +1,16 @@
-import clamp from 'lodash/clamp';
-
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, unwrapLongitude, type Coordinate } from '../geo';
+import {
+    getNearestFraction,
+    METERS_PER_DEGREE,
+    RADIANS_PER_DEGREE,
+    unwrapLongitude,
+    type Coordinate,
+} from '../geo';
 import type { MapLine, Point } from './types';
 
 function getEdgeDistanceToOrigin(start: Point, end: Point): number {
     const edgeX = end.x - start.x;
     const edgeY = end.y - start.y;
-    const squaredLength = edgeX * edgeX + edgeY * edgeY;
-    const fraction =
-        squaredLength === 0 ? 0 : clamp(-(start.x * edgeX + start.y * edgeY) / squaredLength, 0, 1);
+    const fraction = getNearestFraction(start.x, start.y, edgeX, edgeY);
     return Math.hypot(start.x + fraction * edgeX, start.y + fraction * edgeY);
 }
 

@@ -15,7 +15,7 @@ export interface RouteExtent {
     bounds: Bounds;
 }
 
-export interface RouteLine extends MapLine {
+interface RouteLine extends MapLine {
     route: RouteExtent;
 }
 

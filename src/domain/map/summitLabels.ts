@@ -15,7 +15,7 @@ const LINE_CLEARANCE = 5;
 const SAMPLE_SPACING = 8;
 const MAX_SAMPLES_PER_EDGE = 64;
 
-export interface SummitLabelSpace {
+interface SummitLabelSpace {
     camera: Camera;
     size: Size;
     /** A label must lie wholly inside this box. */

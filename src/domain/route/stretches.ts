@@ -1,5 +1,6 @@
 import {
     getDistanceM,
+    getNearestFraction,
     METERS_PER_DEGREE,
     RADIANS_PER_DEGREE,
     unwrapLongitude,
@@ -62,8 +63,7 @@ export function findNearestApproach({ points }: Stretch, target: Coordinate): Ap
         const end = offsets[index + 1] ?? start;
         const legX = end.x - start.x;
         const legY = end.y - start.y;
-        const projection = -(start.x * legX + start.y * legY) / (legX ** 2 + legY ** 2 || 1);
-        const fraction = Math.min(1, Math.max(0, projection));
+        const fraction = getNearestFraction(start.x, start.y, legX, legY);
         const offsetM = Math.hypot(start.x + fraction * legX, start.y + fraction * legY);
         if (offsetM < nearest.offsetM) {
             nearest = { offsetM, position: index + fraction };

@@ -15,7 +15,7 @@ export type ProgressReporter = (fraction: number) => Promise<void>;
 /** Starts a step of a task. Its progress is reported in whole percent. */
 export function startStep(label: string, { signal, onProgress }: TaskOptions): ProgressReporter {
     throwIfCancelled(signal);
-    const yieldToScreen = createYielder();
+    const yieldToEventLoop = createYielder();
     let reportedPercent = 0;
     onProgress?.({ label, completedCount: 0, totalCount: 100 });
     return async (fraction) => {
@@ -24,7 +24,7 @@ export function startStep(label: string, { signal, onProgress }: TaskOptions): P
             reportedPercent = percent;
             onProgress?.({ label, completedCount: percent, totalCount: 100 });
         }
-        await yieldToScreen();
+        await yieldToEventLoop();
         throwIfCancelled(signal);
     };
 }

@@ -3,7 +3,7 @@ import type { Database } from '../../ports/database';
 import { GAZETTEER_DIRECTORY } from '../paths';
 import { GAZETTEER_FILE_NAME } from './format';
 
-export interface BundledGazetteer {
+interface BundledGazetteer {
     /** Differs between two builds of the gazetteer, so an app update replaces the copy. */
     contentHash: string;
     getFileUri(): Promise<string>;
