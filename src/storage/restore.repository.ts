@@ -3,13 +3,16 @@ import { toByteArray } from 'base64-js';
 import { DamagedBackupError } from '../domain/backup/errors';
 import { RECORD_LABELS, type BackupRecord, type SectionName } from '../domain/backup/records';
 import { isValidCoordinate } from '../domain/geo';
+import { analyzePositionsInStages } from '../domain/route/analyzeRoute';
+import { buildOutline } from '../domain/route/outline';
 import type { RoutePoint } from '../domain/route/types';
+import { runStagesSync } from '../domain/stages';
 import type { SqlExecutor } from '../ports/database';
 import { insertHike } from './hike.repository';
 import { insertMedia } from './media.repository';
 import { MEDIA_DIRECTORY } from './paths';
 import { insertPlace } from './place.repository';
-import { prepareRoute, saveRoute } from './route.repository';
+import { saveRoute } from './route.repository';
 import { decodePoints } from './routeCodec';
 import { getFirst, insertRow } from './sql';
 
@@ -34,7 +37,11 @@ function insertRoute(sql: SqlExecutor, route: BackupRecord<'routes'>): Promise<v
     if (!points) {
         throw new DamagedBackupError('the points of a route cannot be read');
     }
-    return saveRoute(sql, route.hikeId, prepareRoute(points));
+    return saveRoute(sql, route.hikeId, {
+        pointCount: points.length,
+        encodedPoints: toByteArray(route.points),
+        outline: buildOutline(runStagesSync(analyzePositionsInStages(points))),
+    });
 }
 
 /** Search columns and route outlines are not in a backup; the repositories derive them again. */

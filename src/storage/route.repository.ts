@@ -57,7 +57,11 @@ function encodeOutline({ segments }: RouteOutline): Uint8Array {
 export async function saveRoute(
     sql: SqlExecutor,
     hikeId: string,
-    { pointCount, encodedPoints, outline }: PreparedRoute,
+    {
+        pointCount,
+        encodedPoints,
+        outline,
+    }: Pick<PreparedRoute, 'pointCount' | 'encodedPoints' | 'outline'>,
 ): Promise<void> {
     await insertRow(sql, 'routes', { hikeId, pointCount, points: encodedPoints });
     await insertRow(sql, 'routeOutlines', {

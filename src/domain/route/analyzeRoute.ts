@@ -10,7 +10,7 @@ import { roundPoint } from './precision';
 import { splitSegments } from './segments';
 import { sortSegmentsByTime, splitMergedRecordings } from './timeOrder';
 import { cleanTimestamps } from './timestamps';
-import type { RouteAnalysis, RoutePoint } from './types';
+import type { RouteAnalysis, RouteLine, RoutePoint } from './types';
 
 /** Joins the segments' cumulative series, each continuing from the total of those before it. */
 function joinCumulativeSeries(seriesBySegment: Float64Array[]): Float64Array {
@@ -86,10 +86,10 @@ function analyzeElevation(altitudesBySegment: Float64Array[]): {
     };
 }
 
-/** Computes every figure of a route, as docs/figures.md describes. It never changes its input. */
-export function* analyzeRouteInStages(
+/** The first part of the analysis, which is all that an outline needs. */
+export function* analyzePositionsInStages(
     recordedPoints: readonly RoutePoint[],
-): Stages<RouteAnalysis> {
+): Stages<RouteLine & { segments: Segment[] }> {
     const roundedPoints = recordedPoints.map(roundPoint);
     yield;
     const pointsBySegment = splitSegments(removeOriginPoints(roundedPoints)).flatMap(
@@ -98,8 +98,15 @@ export function* analyzeRouteInStages(
     yield;
     const segments = sortSegmentsByTime(cleanPositions(pointsBySegment));
     yield;
-    const points = joinPoints(segments);
     const distancesM = joinCumulativeSeries(segments.map((segment) => segment.distancesM));
+    return { segments, points: joinPoints(segments), distancesM };
+}
+
+/** Computes every figure of a route, as docs/figures.md describes. It never changes its input. */
+export function* analyzeRouteInStages(
+    recordedPoints: readonly RoutePoint[],
+): Stages<RouteAnalysis> {
+    const { segments, points, distancesM } = yield* analyzePositionsInStages(recordedPoints);
     const distanceM = distancesM.at(-1) ?? 0;
     const timeRange = cleanTimestamps(points, distanceM);
     yield;

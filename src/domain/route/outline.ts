@@ -2,16 +2,16 @@ import simplify from 'simplify-js';
 
 import { getBounds, METERS_PER_DEGREE, RADIANS_PER_DEGREE, unwrapLongitude } from '../geo';
 import { splitSegments } from './segments';
-import type { RouteAnalysis, RouteOutline } from './types';
+import type { RouteLine, RouteOutline } from './types';
 
 const MIN_TOLERANCE_M = 3;
 /** The tolerance grows with the route's length, which keeps an outline to a few hundred points. */
 const TOLERANCE_PER_METER = 1 / 2000;
 
-/** Returns the simplified line of an analysis that has at least one point. */
+/** Simplifies a line that has at least one point. */
 export function buildOutline(
-    { points, summary }: RouteAnalysis,
-    toleranceM = Math.max(MIN_TOLERANCE_M, summary.distanceM * TOLERANCE_PER_METER),
+    { points, distancesM }: RouteLine,
+    toleranceM = Math.max(MIN_TOLERANCE_M, distancesM[points.length - 1] * TOLERANCE_PER_METER),
 ): RouteOutline {
     const origin = points[0];
     const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);

@@ -44,6 +44,8 @@ export interface RouteAnalysis {
     summary: RouteSummary;
 }
 
+export type RouteLine = Pick<RouteAnalysis, 'points' | 'distancesM'>;
+
 /** A route that is analysed and encoded. It is small enough to keep many in memory. */
 export interface PreparedRoute {
     pointCount: number;
