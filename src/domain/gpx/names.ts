@@ -7,13 +7,15 @@ const PLACEHOLDER_PATTERN =
     /^(active log.*|(current |new )?(track|route)|(untitled|unnamed)( \w+)?)$/i;
 const MIN_DATE_DIGIT_COUNT = 4;
 
+/** Never splits a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+    return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}
+
 /** Returns the text on one line, without control characters, and at most `maxLength` long. */
 export function cleanName(text: string, maxLength: number): string {
     const line = text.replace(/[\s\x00-\x1f\x7f]+/g, ' ').trim();
-    // The cut must not split a surrogate pair.
-    return line.length > maxLength
-        ? `${line.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`
-        : line;
+    return line.length > maxLength ? `${truncateText(line, maxLength - 1)}…` : line;
 }
 
 /** False for a blank name, and for a generated one such as "2019-05-01 06:31:11" or "ACTIVE LOG". */

@@ -5,10 +5,12 @@ import type { Hike } from '../hike';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../limits';
 import { getDefaultTitle } from '../recordedHike';
 import type { RouteSummary } from '../route/types';
-import { cleanName, isGivenName } from './names';
+import { cleanName, isGivenName, truncateText } from './names';
 import type { GpxDocument, GpxTrack } from './types';
 
 const MAX_STATED_DISTANCE_ERROR = 0.1;
+/** Devices write 65535 or 1e25 for a total that they do not know. */
+const MAX_STATED_TOTAL = 65_534;
 const MAX_INVALID_POINT_SHARE = 0.1;
 
 function findGivenName(text: string): string | null {
@@ -35,7 +37,7 @@ export function getFallbackTitle(fileName: string, startAt: string | null): stri
 /** A description in HTML is an app's table of statistics, not the hiker's notes. */
 export function getTrackNotes({ description }: GpxTrack): string {
     const isHtml = /<(table|div|p|br|a|img)[\s/>]/i.test(description);
-    return isHtml ? '' : description.replace(/\r\n/g, '\n').trim().slice(0, MAX_NOTES_LENGTH);
+    return isHtml ? '' : truncateText(description.replace(/\r\n/g, '\n').trim(), MAX_NOTES_LENGTH);
 }
 
 /** Returns the device's own totals, unless the track was cut or joined after it wrote them. */
@@ -47,12 +49,13 @@ export function getStatedFigures(
     if (errorM > distanceM * MAX_STATED_DISTANCE_ERROR) {
         return {};
     }
-    const getPositive = (value?: number | null): number | null =>
-        value && value > 0 ? value : null;
+    const getPlausible = (value: number | null | undefined, maxValue: number): number | null =>
+        value && value > 0 && value <= maxValue ? value : null;
+    const maxChangeM = Math.min(distanceM, MAX_STATED_TOTAL);
     return {
-        ascentM: getPositive(statistics.Ascent),
-        descentM: getPositive(statistics.Descent),
-        energyKcal: getPositive(statistics.Calories),
+        ascentM: getPlausible(statistics.Ascent, maxChangeM),
+        descentM: getPlausible(statistics.Descent, maxChangeM),
+        energyKcal: getPlausible(statistics.Calories, MAX_STATED_TOTAL),
     };
 }
 

@@ -5,6 +5,10 @@ import type { Segment } from './positions';
 const MIN_JUMP_M = 8;
 const MAX_GRADE = 0.7;
 const MAX_SPIKE_SAMPLE_COUNT = 5;
+/** No terrain explains a jump above these limits, so more samples beyond it are a spike. */
+const MIN_IMPOSSIBLE_JUMP_M = 100;
+const MIN_IMPOSSIBLE_GRADE = 2;
+const MAX_IMPOSSIBLE_SAMPLE_COUNT = 100;
 /** Values such as -9999 and 65535 stand for "unknown". */
 const MIN_MEASURED_ALTITUDE_M = -999;
 const MAX_MEASURED_ALTITUDE_M = 20_000;
@@ -16,6 +20,11 @@ export interface AltitudeSample {
 
 function isJump(from: AltitudeSample, to: AltitudeSample): boolean {
     return Math.abs(to.altM - from.altM) > MIN_JUMP_M + MAX_GRADE * (to.distanceM - from.distanceM);
+}
+
+function isImpossibleJump(from: AltitudeSample, to: AltitudeSample): boolean {
+    const stepM = to.distanceM - from.distanceM;
+    return Math.abs(to.altM - from.altM) > MIN_IMPOSSIBLE_JUMP_M + MIN_IMPOSSIBLE_GRADE * stepM;
 }
 
 function isSuspect({ altM }: AltitudeSample): boolean {
@@ -45,13 +54,27 @@ function removePlaceholders(samples: AltitudeSample[]): AltitudeSample[] {
         : samples;
 }
 
+/** Returns how many samples the jump to `index` can separate from the rest as a spike. */
+function getMaxSpikeLength(samples: AltitudeSample[], index: number): number {
+    // A jump that follows another may be the return from a spike to the true altitude.
+    const followsJump = index > 1 && isJump(samples[index - 2], samples[index - 1]);
+    const maxCount =
+        !followsJump && isImpossibleJump(samples[index - 1], samples[index])
+            ? MAX_IMPOSSIBLE_SAMPLE_COUNT
+            : MAX_SPIKE_SAMPLE_COUNT;
+    return Math.min(maxCount, samples.length / 4);
+}
+
 /** Returns the index at which the altitude is back from a jump at `startIndex`, or -1. */
 function findSpikeEnd(samples: AltitudeSample[], startIndex: number): number {
     const before = samples[startIndex - 1];
     const jumpM = Math.abs(samples[startIndex].altM - before.altM);
-    const lastIndex = Math.min(startIndex + MAX_SPIKE_SAMPLE_COUNT, samples.length - 1);
+    const maxCount = Math.max(MAX_SPIKE_SAMPLE_COUNT, getMaxSpikeLength(samples, startIndex));
+    const lastIndex = Math.min(startIndex + maxCount, samples.length - 1);
     for (let index = startIndex + 1; index <= lastIndex; index++) {
-        if (Math.abs(samples[index].altM - before.altM) < jumpM / 3) {
+        const isBack = Math.abs(samples[index].altM - before.altM) < jumpM / 3;
+        const isShort = index - startIndex <= MAX_SPIKE_SAMPLE_COUNT;
+        if (isBack && (isShort || isImpossibleJump(samples[index - 1], samples[index]))) {
             return index;
         }
     }
@@ -60,11 +83,11 @@ function findSpikeEnd(samples: AltitudeSample[], startIndex: number): number {
 
 /** Drops the few samples that a jump separates from the rest. A jump that lasts is kept. */
 function removeSpikes(samples: AltitudeSample[]): AltitudeSample[] {
-    const maxEndCount = Math.min(MAX_SPIKE_SAMPLE_COUNT, samples.length / 4);
     let keptSamples = samples.slice(0, 1);
     for (let index = 1; index < samples.length; index++) {
         if (isJump(samples[index - 1], samples[index])) {
             const endIndex = findSpikeEnd(samples, index);
+            const maxEndCount = getMaxSpikeLength(samples, index);
             if (endIndex !== -1) {
                 index = endIndex;
             } else if (index <= maxEndCount) {

@@ -69,6 +69,24 @@ describe('ascent', () => {
         });
     });
 
+    test.each([
+        ['at the start', 0],
+        ['in the middle', 200],
+        ['at the end', 380],
+    ])('20 altitudes that are 700 m off %s add none', (_name, startIndex) => {
+        const points = buildWalk(400, (index) => ({
+            altM: index >= startIndex && index < startIndex + 20 ? 300 : 1000,
+        }));
+        expect(summarize(points)).toMatchObject({ ascentM: 0, minAltM: expect.closeTo(1000) });
+    });
+
+    test('a lift that is followed by a walk back down counts', () => {
+        const points = buildWalk(400, (index) => ({
+            altM: index < 200 ? 1000 : Math.max(1000, 1150 - (index - 200) * 3),
+        }));
+        expect(summarize(points).maxAltM).toBeGreaterThan(1100);
+    });
+
     test('a long run of zeros before the first altitude fix adds none', () => {
         const points = buildWalk(100, (index) => ({ altM: index < 60 ? 0 : 1000 }));
         expect(summarize(points).ascentM).toBe(0);
@@ -139,6 +157,24 @@ describe('distance', () => {
     test('a point 300 m off and back within seconds is an outlier', () => {
         const points = buildWalk(101, (index) => ({ eastM: index === 50 ? 300 : 0 }));
         expect(summarize(points).distanceM).toBeCloseTo(1000, 0);
+    });
+
+    test.each([
+        ['at the start', 0],
+        ['in the middle', 100],
+        ['at the end', 170],
+    ])('30 points that are 80 km off %s add no distance', (_name, startIndex) => {
+        const points = buildWalk(200, (index) => ({
+            eastM: index >= startIndex && index < startIndex + 30 ? 80_000 : 0,
+        }));
+        expect(summarize(points).distanceM).toBeLessThan(2000);
+    });
+
+    test('30 points before a bus ride are kept', () => {
+        const points = buildWalk(200, (index) =>
+            index < 30 ? {} : { eastM: 8000, elapsedSec: 600 + index * 10 },
+        );
+        expect(analyzeRoute(points).points).toHaveLength(200);
     });
 
     test('a stretch without signal still counts', () => {

@@ -3,6 +3,10 @@ import { getMedian } from './median';
 import type { RoutePoint } from './types';
 
 const MAX_OUTLIER_POINT_COUNT = 10;
+/** No ground vehicle makes a jump this long and this fast, so more points beyond it are outliers. */
+const MIN_IMPOSSIBLE_JUMP_M = 5000;
+const MIN_IMPOSSIBLE_SPEED_MPS = 100;
+const MAX_IMPOSSIBLE_POINT_COUNT = 100;
 /** A jump is this many times as long as the segment's median step. */
 const JUMP_STEP_RATIO = 10;
 /** A step of this length is a jump only when it is also too fast. */
@@ -30,12 +34,16 @@ function measureSegment(points: RoutePoint[]): Segment {
     return { points, distancesM };
 }
 
-function isTooFast(from: RoutePoint, to: RoutePoint, stepM: number): boolean {
+/** Returns 0 unless the time increases from `from` to `to`. */
+function getSpeedMps(from: RoutePoint, to: RoutePoint): number {
+    const stepMs = (to.timeMs ?? NaN) - (from.timeMs ?? NaN);
+    return stepMs > 0 ? (getDistanceM(from, to) * 1000) / stepMs : 0;
+}
+
+function isImpossibleJump(from: RoutePoint, to: RoutePoint): boolean {
     return (
-        from.timeMs !== null &&
-        to.timeMs !== null &&
-        to.timeMs > from.timeMs &&
-        stepM > (MIN_JUMP_SPEED_MPS * (to.timeMs - from.timeMs)) / 1000
+        getDistanceM(from, to) > MIN_IMPOSSIBLE_JUMP_M &&
+        getSpeedMps(from, to) > MIN_IMPOSSIBLE_SPEED_MPS
     );
 }
 
@@ -52,7 +60,8 @@ function findJumpIndexes({ points, distancesM }: Segment): number[] {
         const stepM = distancesM[index] - distancesM[index - 1];
         if (
             stepM > MIN_JUMP_M ||
-            (stepM > MIN_FAST_JUMP_M && isTooFast(points[index - 1], points[index], stepM))
+            (stepM > MIN_FAST_JUMP_M &&
+                getSpeedMps(points[index - 1], points[index]) > MIN_JUMP_SPEED_MPS)
         ) {
             medianStepM ??= getMedianStepM(distancesM);
             if (stepM > JUMP_STEP_RATIO * medianStepM) {
@@ -66,7 +75,11 @@ function findJumpIndexes({ points, distancesM }: Segment): number[] {
 /** Tests the points from `startIndex` up to `endIndex`. Each is a jump or an end of the segment. */
 function isExcursion(points: RoutePoint[], startIndex: number, endIndex: number): boolean {
     const pointCount = endIndex - startIndex;
-    if (pointCount > MAX_OUTLIER_POINT_COUNT || pointCount > points.length / 3) {
+    const isImpossible = [startIndex, endIndex]
+        .filter((index) => index > 0 && index < points.length)
+        .every((index) => isImpossibleJump(points[index - 1], points[index]));
+    const maxPointCount = isImpossible ? MAX_IMPOSSIBLE_POINT_COUNT : MAX_OUTLIER_POINT_COUNT;
+    if (pointCount > maxPointCount || pointCount > points.length / 3) {
         return false;
     }
     if (startIndex === 0 || endIndex === points.length) {
