@@ -143,3 +143,10 @@ test('on Android a covered map is unmounted, and returns where it was', () => {
 
     expect(getMap().props.initialRegion.longitude).toBeCloseTo(8);
 });
+
+test("Apple's attribution lies above the covered bottom edge", () => {
+    renderMap({ insets: { top: 100, bottom: 210 } });
+
+    expect(getMap().props.appleLogoInsets.bottom).toBeGreaterThan(210);
+    expect(getMap().props.legalLabelInsets.bottom).toBeGreaterThan(210);
+});

@@ -20,6 +20,7 @@ import { useAppendOnlyOrder } from './useAppendOnlyOrder';
 const MOVE_DURATION_MS = 350;
 /** A marker's tap also reaches the map: at once by bubbling, and on iOS after the double-tap delay. */
 const MARKER_PRESS_ECHO_MS = 600;
+const ATTRIBUTION_MARGIN = 8;
 
 interface MapSurfaceProps extends MapViewProps {
     size: Size;
@@ -77,6 +78,14 @@ function MapSurface(props: MapSurfaceProps): ReactElement {
         )),
     ]);
 
+    // Apple's attribution must stay visible. A side of 0 keeps its default position.
+    const attributionInsets = insets && {
+        top: 0,
+        right: 0,
+        bottom: insets.bottom + ATTRIBUTION_MARGIN,
+        left: 0,
+    };
+
     return (
         <MapView
             ref={mapRef}
@@ -87,6 +96,8 @@ function MapSurface(props: MapSurfaceProps): ReactElement {
             mapType={props.mapType === 'satellite' ? 'hybrid' : 'standard'}
             customMapStyle={props.mapType === 'satellite' ? [] : buildGoogleMapStyle(colors)}
             userInterfaceStyle={colors.isDark ? 'dark' : 'light'}
+            appleLogoInsets={attributionInsets}
+            legalLabelInsets={attributionInsets}
             scrollEnabled={isInteractive}
             zoomEnabled={isInteractive}
             rotateEnabled={false}
