@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { createBackupBytes } from '../../../test/support/backup/archives';
 import { addHike, addPlace, linkPlace } from '../../../test/support/builders';
+import { buildGpx, buildTrackXml, buildWalk } from '../../../test/support/gpxFixtures';
 import { fillField, openTab, pressButton, renderApp } from '../../../test/support/renderApp';
-import { createTestContext } from '../../../test/support/testContext';
+import { createPickedFile, createTestContext } from '../../../test/support/testContext';
 import { updateSettings } from '../../services/settings.service';
 
 let context;
@@ -11,6 +13,11 @@ async function openStats(overrides = {}) {
     await renderApp(context, overrides);
     await openTab('Stats');
     await screen.findByTestId('period-totals');
+}
+
+async function openStatsWithFile(name, content) {
+    const file = createPickedFile(context.sandbox, name, content);
+    await openStats({ filePicker: { pickFiles: async () => [file] } });
 }
 
 async function selectMonthView() {
@@ -137,4 +144,43 @@ test('an edit of the hike that a record opens updates the totals', async () => {
     await pressButton('Back');
 
     expect(await findTotal('Distance: 20.0 km')).toBeOnTheScreen();
+});
+
+test('deleting the only hike of the latest year shows the year before', async () => {
+    await openStats();
+
+    await openRecord(/Longest hike/);
+    await pressButton('More actions');
+    await pressButton(/Delete hike/);
+
+    await screen.findByTestId('period-totals');
+    expect(await findTotal('Distance: 10.0 km')).toBeOnTheScreen();
+});
+
+test('an import updates the totals', async () => {
+    const points = buildWalk(101, (index) => ({ elapsedSec: 86_400 + index * 10 }));
+    await openStatsWithFile('valley.gpx', buildGpx(buildTrackXml('Valley', points)));
+
+    await openTab('Settings');
+    await pressButton('Import GPX files');
+    await pressButton('Import 1 hike');
+    await screen.findByText('Max altitude');
+    await pressButton('Back');
+    await openTab('Stats');
+
+    expect(await findTotal('Distance: 13.4 km')).toBeOnTheScreen();
+});
+
+test('a restore updates the totals', async () => {
+    const otherContext = createTestContext();
+    await addHike(otherContext, { distanceM: 5000 });
+    await openStatsWithFile('backup.zip', await createBackupBytes(otherContext));
+
+    await openTab('Settings');
+    await pressButton(/Restore from archive/);
+    await pressButton('Choose a backup');
+    await pressButton('Replace journal');
+    await openTab('Stats');
+
+    expect(await findTotal('Distance: 5.0 km')).toBeOnTheScreen();
 });
