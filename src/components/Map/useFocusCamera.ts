@@ -11,14 +11,15 @@ import type { MapViewProps } from '../../ports/mapView';
 export function useFocusCamera(
     { focusBounds, focusZoom, insets, isInteractive }: MapViewProps,
     size: Size,
+    fitInsets = insets,
 ): Camera {
     const [focus, setFocus] = useState(() => ({
         focusBounds,
         size,
-        camera: fitCamera(focusBounds, size, insets, focusZoom),
+        camera: fitCamera(focusBounds, size, fitInsets, focusZoom),
     }));
     if (focus.focusBounds !== focusBounds || (!isInteractive && focus.size !== size)) {
-        setFocus({ focusBounds, size, camera: fitCamera(focusBounds, size, insets, focusZoom) });
+        setFocus({ focusBounds, size, camera: fitCamera(focusBounds, size, fitInsets, focusZoom) });
     }
     return focus.camera;
 }

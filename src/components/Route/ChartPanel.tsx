@@ -38,20 +38,24 @@ function GradeLegend(): ReactElement[] {
     ));
 }
 
-/** The chart switch, the readout and the chart. It renders nothing for a route without series. */
+/** The chart switch, the readout and the chart. A route without series gets an explanation. */
 export function ChartPanel({
     insights,
     cursor,
 }: {
     insights: RouteInsights;
     cursor: RouteCursor;
-}): ReactElement | null {
+}): ReactElement {
     const styles = useChartStyles();
     const units = useUnits();
     const [selectedKind, setSelectedKind] = useState<ChartKind>('altM');
     const charts = useMemo(() => buildCharts(insights.profile, units), [insights.profile, units]);
     if (charts.length === 0) {
-        return null;
+        return (
+            <AppText variant="caption" color="textSecondary" style={styles.noCharts}>
+                Charts need a route with altitudes, times or heart rate.
+            </AppText>
+        );
     }
     const chart = charts.find(({ kind }) => kind === selectedKind) ?? charts[0];
     return (

@@ -65,9 +65,18 @@ export function ChartPlot({ chart, frame, gradeRuns }: ChartPlotProps): ReactEle
                 {...layout}
                 {...getTickProps(yAxis)}
                 dependentAxis
+                crossAxis={false}
                 style={{ ...axisStyle, grid: { stroke: colors.divider } }}
             />
-            <VictoryAxis {...layout} {...getTickProps(xAxis)} style={axisStyle} />
+            {/* Without an offset, victory draws this axis at the value 0 of the other one. */}
+            <VictoryAxis
+                {...layout}
+                {...getTickProps(xAxis)}
+                orientation="bottom"
+                offsetY={frame.padding.bottom}
+                crossAxis={false}
+                style={axisStyle}
+            />
             <VictoryArea
                 {...layout}
                 data={points}

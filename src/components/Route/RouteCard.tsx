@@ -10,6 +10,9 @@ import { useRouteCursor } from './routeCursor';
 import { RouteMap } from './RouteMap';
 import { useStyles } from './style';
 
+/** Keeps the route clear of the expand button. */
+const MAP_INSETS = { top: 28, bottom: 0 };
+
 export function RouteCard({ insights }: { insights: RouteInsights }): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
@@ -23,6 +26,7 @@ export function RouteCard({ insights }: { insights: RouteInsights }): ReactEleme
                     insights={insights}
                     cursor={cursor}
                     isInteractive={false}
+                    insets={MAP_INSETS}
                     onBackgroundPress={openFullScreen}
                 />
                 <IconButton

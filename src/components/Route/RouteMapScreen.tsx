@@ -90,7 +90,7 @@ export function RouteMapScreen({ route }: RootScreenProps<'RouteMap'>): ReactEle
                 ) : (
                     <QueryPlaceholder
                         query={query}
-                        errorTitle="The route could not be loaded"
+                        errorTitle="The route couldn’t be loaded"
                         skeletonHeights={SKELETON_HEIGHTS}
                     />
                 )}

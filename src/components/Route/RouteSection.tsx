@@ -25,7 +25,7 @@ export function RouteSection({
             {insights === undefined && (
                 <QueryPlaceholder
                     query={query}
-                    errorTitle="The route could not be loaded"
+                    errorTitle="The route couldn’t be loaded"
                     skeletonHeights={SKELETON_HEIGHTS}
                 />
             )}

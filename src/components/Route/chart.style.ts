@@ -6,6 +6,7 @@ export const PLACE_MARKER_SIZE = 20;
 
 export const useChartStyles = createStyleHook((colors) => ({
     panel: { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 12, gap: 4 },
+    noCharts: { padding: 16, textAlign: 'center' },
     readout: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 4 },
     widthSpacer: { height: 0, opacity: 0 },
     smallText: { fontSize: 12, lineHeight: 16 },

@@ -1,9 +1,15 @@
 import { createStyleHook } from '../../theme/createStyleHook';
-import { CARD_GAP, SCREEN_MARGIN, SHEET_RADIUS, TOUCH_SIZE } from '../../theme/metrics';
+import {
+    CARD_GAP,
+    CARD_RADIUS,
+    SCREEN_MARGIN,
+    SHEET_RADIUS,
+    TOUCH_SIZE,
+} from '../../theme/metrics';
 
 export const useStyles = createStyleHook((colors) => ({
     fill: { flex: 1 },
-    inlineMap: { height: 240 },
+    inlineMap: { height: 268 },
     expandButton: { position: 'absolute', top: 10, right: 10 },
 
     fullScreenMap: { flex: 1, marginBottom: -SHEET_RADIUS },
@@ -21,16 +27,17 @@ export const useStyles = createStyleHook((colors) => ({
         maxWidth: '100%',
         justifyContent: 'center',
         paddingHorizontal: 14,
-        borderRadius: 12,
+        borderRadius: CARD_RADIUS,
         backgroundColor: colors.surface,
+        boxShadow: colors.mapControlShadow,
     },
     dock: {
         flexGrow: 0,
-        minHeight: SHEET_RADIUS,
         maxHeight: '58%',
         borderTopLeftRadius: SHEET_RADIUS,
         borderTopRightRadius: SHEET_RADIUS,
         backgroundColor: colors.surface,
+        boxShadow: colors.mapControlShadow,
     },
 
     cardHeading: {

@@ -7,6 +7,7 @@ import type { MapMarker } from '../map/types';
 import type { UnitSystem } from '../settings';
 import { DISTANCE_UNITS } from '../units';
 import type { RouteInsights } from './routeInsights';
+import { selectSpacedPlaces } from './spacedPlaces';
 import { getCoordinateAt, type Track } from './track';
 
 const DISTANCE_MARKER_COUNT = 8;
@@ -14,6 +15,7 @@ const DISTANCE_MARKER_COUNT = 8;
 const END_MARGIN_FRACTION = 0.2;
 /** The least distances, in points, between two markers' centres. */
 const END_CLEARANCE = 11;
+const PLACE_CLEARANCE = 24;
 const PHOTO_CLEARANCE = 38;
 
 function buildDistanceMarkers(track: Track, units: UnitSystem): MapMarker[] {
@@ -63,6 +65,7 @@ function avoidOverlap(
 /**
  * Returns the route's markers from bottom to top. A place's marker has the place's `id`. The end of
  * a loop and a photo taken at a place move aside, by a distance that depends on `metersPerPoint`.
+ * Of places that would overlap, only one has a marker.
  */
 export function buildRouteMarkers(
     { track, line, places }: RouteInsights,
@@ -73,12 +76,17 @@ export function buildRouteMarkers(
     const center = getBoundsCenter(line.bounds);
     const start = buildEndpointMarker('start', getCoordinateAt(track, 0));
     const end = buildEndpointMarker('end', getCoordinateAt(track, Infinity));
+    const spacedPlaces = selectSpacedPlaces(
+        places,
+        (first, second) =>
+            getDistanceM(first.place, second.place) < PLACE_CLEARANCE * metersPerPoint,
+    );
     const pointMarkers = [
         ...(track.lats.length > 1
             ? [avoidOverlap(end, [start], center, END_CLEARANCE * metersPerPoint)]
             : []),
         start,
-        ...places.map(({ place: { id, name, kind, lat, lon } }): MapMarker => ({
+        ...spacedPlaces.map(({ place: { id, name, kind, lat, lon } }): MapMarker => ({
             id,
             coordinate: { lat, lon },
             appearance: { type: 'place', kind, isSaved: true, label: name },

@@ -37,13 +37,36 @@ test('of two colliding labels the selected place keeps its own', () => {
     expect(getLabels(markers)).toEqual([undefined, 'Eastern summit']);
 });
 
-test('a label gives way to a marker below it', () => {
+test('a label is hidden between a marker below and a marker above', () => {
     const markers = layOut(
         buildPlaceMarker('Peak', 100, 100),
         buildMarker('end', 100, 125, { type: 'end' }),
+        buildMarker('start', 100, 75, { type: 'start' }),
     );
 
     expect(markers[0].appearance.label).toBeUndefined();
+});
+
+test('a label that the edge of the view would cut is hidden', () => {
+    expect(getLabels(layOut(buildPlaceMarker('Western summit', 20, 100)))).toEqual([undefined]);
+});
+
+test("a saved place's label hides a distance marker", () => {
+    const markers = layOut(
+        buildMarker('5 km', 100, 128, { type: 'distance', label: '5' }),
+        buildPlaceMarker('Peak', 100, 100),
+    );
+
+    expect(getLabels(markers)).toEqual(['Peak']);
+});
+
+test('a label moves above its place to clear a control', () => {
+    const controlBox = { left: 0, top: 120, right: 200, bottom: 160 };
+    const markers = [buildPlaceMarker('Peak', 100, 100)];
+
+    const layout = layOutMarkers(markers, CAMERA, SIZE, undefined, [controlBox]);
+
+    expect(layout.markers[0].appearance.isLabelAbove).toBe(true);
 });
 
 test('a distance marker is hidden under a place, and the start never is', () => {

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
 import { getScreenPoint, NO_INSETS } from './camera';
@@ -95,36 +96,83 @@ export interface MarkerLayout {
     occupiedBoxes: Box[];
 }
 
+interface LabelPlacement {
+    box: Box;
+    isLabelAbove: boolean;
+}
+
+/** Returns the placements of `label` whose text lies inside the view, the preferred one first. */
+function listLabelPlacements(
+    label: string,
+    point: Point,
+    diameter: number,
+    size: Size,
+): LabelPlacement[] {
+    const belowBox = getLabelBox(label, point, diameter);
+    const symbolTop = point.y - diameter / 2;
+    const aboveBox = { ...belowBox, top: symbolTop - LABEL_HEIGHT, bottom: symbolTop };
+    return [
+        { box: belowBox, isLabelAbove: false },
+        { box: aboveBox, isLabelAbove: true },
+    ].filter(
+        ({ box }) =>
+            box.left + LABEL_PADDING / 2 >= 0 &&
+            box.right - LABEL_PADDING / 2 <= size.width &&
+            box.top >= 0 &&
+            box.bottom <= size.height,
+    );
+}
+
+/** Optional markers and labels also keep clear of `insets.top` and of `controlBoxes`. */
 export function layOutMarkers(
     markers: readonly MapMarker[],
     camera: Camera,
     size: Size,
     insets = NO_INSETS,
+    controlBoxes: readonly Box[] = [],
 ): MarkerLayout {
+    const topControlsBox = { left: 0, top: 0, right: size.width, bottom: insets.top };
+    const occupiedBoxes = [...controlBoxes, ...(insets.top > 0 ? [topControlsBox] : [])];
+    const shownMarkers = new Map<string, MapMarker>();
     const getPoint = ({ coordinate }: MapMarker): Point =>
         getScreenPoint(projectCoordinate(coordinate), camera, size);
-    const topControlsBox = { left: 0, top: 0, right: size.width, bottom: insets.top };
-    const occupiedBoxes: Box[] = insets.top > 0 ? [topControlsBox] : [];
-    const shownMarkers = new Map<string, MapMarker>();
-    for (const marker of sortBy(markers, getRank)) {
+
+    function placeSymbol(marker: MapMarker): void {
         const box = getSquareBox(getPoint(marker), getMarkerDiameter(marker.appearance));
         if (getRank(marker) < OPTIONAL_RANK || !overlapsAny(box, occupiedBoxes)) {
             occupiedBoxes.push(box);
             shownMarkers.set(marker.id, marker);
         }
     }
-    for (const marker of shownMarkers.values()) {
-        const { appearance } = marker;
-        if (appearance.type === 'place' && appearance.label) {
-            const diameter = getMarkerDiameter(appearance);
-            const box = getLabelBox(appearance.label, getPoint(marker), diameter);
-            if (overlapsAny(box, occupiedBoxes)) {
-                const unlabelled = { ...marker, appearance: { ...appearance, label: undefined } };
-                shownMarkers.set(marker.id, unlabelled);
-            } else {
-                occupiedBoxes.push(box);
-            }
+
+    function placeLabel(marker: MapMarker): void {
+        const { id, appearance } = marker;
+        if (appearance.type !== 'place' || !appearance.label || !shownMarkers.has(id)) {
+            return;
         }
+        const placement = listLabelPlacements(
+            appearance.label,
+            getPoint(marker),
+            getMarkerDiameter(appearance),
+            size,
+        ).find(({ box }) => !overlapsAny(box, occupiedBoxes));
+        if (placement) {
+            occupiedBoxes.push(placement.box);
+        }
+        const labelFields = placement
+            ? { isLabelAbove: placement.isLabelAbove }
+            : { label: undefined };
+        shownMarkers.set(id, { ...marker, appearance: { ...appearance, ...labelFields } });
+    }
+
+    // The labels of saved places take precedence over optional markers.
+    const markerGroups = partition(
+        sortBy(markers, getRank),
+        (marker) => getRank(marker) < OPTIONAL_RANK,
+    );
+    for (const markerGroup of markerGroups) {
+        markerGroup.forEach(placeSymbol);
+        markerGroup.forEach(placeLabel);
     }
     return { markers: markers.flatMap(({ id }) => shownMarkers.get(id) ?? []), occupiedBoxes };
 }

@@ -12,7 +12,14 @@ export interface MapLine {
 export type MarkerAppearance =
     | { type: 'start' | 'end' | 'hike' | 'userLocation' | 'droppedPin' }
     | { type: 'distance'; label: string }
-    | { type: 'place'; kind: PlaceKind; isSaved: boolean; label?: string; isSelected?: boolean }
+    | {
+          type: 'place';
+          kind: PlaceKind;
+          isSaved: boolean;
+          label?: string;
+          isLabelAbove?: boolean;
+          isSelected?: boolean;
+      }
     | { type: 'cluster'; count: number }
     | { type: 'photo'; thumbnailUri: string | null; count: number };
 

@@ -10,13 +10,19 @@ const LABEL_SLACK = 16;
 interface LabelledSymbolProps extends PropsWithChildren {
     label: string;
     isStrong?: boolean;
+    isLabelAbove?: boolean;
 }
 
-/** An empty row above balances the label, because both maps anchor a marker at its centre. */
-export function LabelledSymbol({ label, isStrong, children }: LabelledSymbolProps): ReactElement {
+/** An empty row opposite balances the label, because both maps anchor a marker at its centre. */
+export function LabelledSymbol({
+    label,
+    isStrong,
+    isLabelAbove,
+    children,
+}: LabelledSymbolProps): ReactElement {
     const styles = useStyles();
     return (
-        <View style={styles.symbol}>
+        <View style={[styles.symbol, isLabelAbove && styles.reversed]}>
             <View style={styles.labelRow} />
             {children}
             <View style={[styles.labelRow, { width: getLabelWidth(label) + LABEL_SLACK }]}>

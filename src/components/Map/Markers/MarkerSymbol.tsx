@@ -92,7 +92,7 @@ export function MarkerSymbol({ appearance, onImageDisplay }: MarkerSymbolProps):
                 </View>
             );
         case 'place': {
-            const { kind, isSaved, isSelected, label } = appearance;
+            const { kind, isSaved, isSelected, label, isLabelAbove } = appearance;
             // The dark theme's lighter kind colours would not carry a white icon.
             const backgroundColor = isSaved ? lightColors.placeKinds[kind] : colors.unsavedSpot;
             const pin = (
@@ -101,7 +101,11 @@ export function MarkerSymbol({ appearance, onImageDisplay }: MarkerSymbolProps):
                 </View>
             );
             return label ? (
-                <LabelledSymbol label={label} isStrong={isSaved || isSelected}>
+                <LabelledSymbol
+                    label={label}
+                    isStrong={isSaved || isSelected}
+                    isLabelAbove={isLabelAbove}
+                >
                     {pin}
                 </LabelledSymbol>
             ) : (

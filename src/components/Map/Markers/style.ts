@@ -7,6 +7,7 @@ const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 export const useStyles = createStyleHook((colors) => ({
     symbol: { ...centered, pointerEvents: 'none' },
+    reversed: { flexDirection: 'column-reverse' },
     disc: { ...centered, borderRadius: 999, borderWidth: 2, borderColor: colors.onSlate },
     start: { backgroundColor: lightColors.tint },
     end: { backgroundColor: lightColors.danger },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { getViewport, NO_INSETS } from '../../../domain/map/camera';
-import { layOutMarkers } from '../../../domain/map/markerLayout';
+import { layOutMarkers, type Box } from '../../../domain/map/markerLayout';
 import { projectLine } from '../../../domain/map/mercator';
 import { buildShape, type Shape } from '../../../domain/map/svgPath';
 import type { Camera, Size } from '../../../domain/map/types';
@@ -19,6 +19,16 @@ import { CONTROL_MARGIN, OVERSCAN, useStyles } from './style';
 import { SummitLabels } from './SummitLabels';
 import { useCamera } from './useCamera';
 
+/** The extra bottom inset that keeps fitted bounds clear of the zoom buttons. */
+const ZOOM_BUTTONS_INSET = 36;
+
+/** Returns the corners that the scale bar and the zoom buttons cover, above the line `bottom`. */
+function getControlBoxes({ width }: Size, bottom: number, isInteractive: boolean): Box[] {
+    const scaleBarBox = { left: 0, right: 120, top: bottom - 36, bottom };
+    const zoomButtonsBox = { left: width - 116, right: width, top: bottom - 60, bottom };
+    return isInteractive ? [scaleBarBox, zoomButtonsBox] : [scaleBarBox];
+}
+
 function buildRouteShapes(lines: MapLine[], isDimmed: boolean): Shape[] {
     return lines
         .filter((line) => Boolean(line.isDimmed) === isDimmed)
@@ -28,19 +38,24 @@ function buildRouteShapes(lines: MapLine[], isDimmed: boolean): Shape[] {
 function SizedOfflineMap({ size, ...props }: MapViewProps & { size: Size }): ReactElement {
     const { lines, markers, cursor, isInteractive, insets = NO_INSETS } = props;
     const styles = useStyles();
-    const control = useCamera(useFocusCamera(props, size), size, isInteractive);
+    const fitInsets = {
+        top: insets.top,
+        bottom: insets.bottom + (isInteractive ? ZOOM_BUTTONS_INSET : 0),
+    };
+    const focusCamera = useFocusCamera(props, size, fitInsets);
+    const control = useCamera(focusCamera, size, isInteractive);
     const { liveCamera, drawnCamera, settledCamera } = control;
     const space = { liveCamera, size };
     const handlers = buildPressHandlers(control, size, props);
-    const center = { x: size.width / 2, y: (size.height + insets.top - insets.bottom) / 2 };
+    const center = { x: size.width / 2, y: (size.height + fitInsets.top - fitInsets.bottom) / 2 };
     const controlsBottom = insets.bottom + CONTROL_MARGIN;
 
     const routeShapes = useMemo(() => buildRouteShapes(lines, false), [lines]);
     const dimmedRouteShapes = useMemo(() => buildRouteShapes(lines, true), [lines]);
-    const markerLayout = useMemo(
-        () => layOutMarkers(markers, settledCamera, size, insets),
-        [markers, settledCamera, size, insets],
-    );
+    const markerLayout = useMemo(() => {
+        const controlBoxes = getControlBoxes(size, size.height - insets.bottom, isInteractive);
+        return layOutMarkers(markers, settledCamera, size, insets, controlBoxes);
+    }, [markers, settledCamera, size, insets, isInteractive]);
 
     const reportViewport = useEffectEvent((camera: Camera, viewSize: Size) =>
         props.onViewportChange?.(getViewport(camera, viewSize)),

@@ -24,14 +24,9 @@ interface SummitLabelsProps extends AnchorSpace {
     routeShapes: Shape[];
 }
 
-/** Returns the corners that the scale bar, the zoom buttons and a screen's own button cover. */
-function getControlBoxes({ width, height }: Size, insets: MapInsets): Box[] {
-    const bottom = height - insets.bottom;
-    return [
-        { left: 0, right: 120, top: bottom - 40, bottom },
-        { left: width - 64, right: width, top: bottom - 112, bottom },
-        { left: width - 64, right: width, top: 0, bottom: insets.top + 60 },
-    ];
+/** Returns the corner that the expand button of an inline map covers. */
+function getExpandButtonBox({ width }: Size): Box {
+    return { left: width - 64, right: width, top: 0, bottom: 60 };
 }
 
 /** Names the summits in view. Without the gazetteer the map simply has no names. */
@@ -60,7 +55,7 @@ export function SummitLabels(props: SummitLabelsProps): ReactElement {
                 top: insets.top + EDGE_MARGIN,
                 bottom: size.height - insets.bottom - EDGE_MARGIN,
             },
-            occupiedBoxes: [...markerLayout.occupiedBoxes, ...getControlBoxes(size, insets)],
+            occupiedBoxes: [...markerLayout.occupiedBoxes, getExpandButtonBox(size)],
         });
     }, [summits, camera, size, insets, markerLayout, routeShapes]);
 

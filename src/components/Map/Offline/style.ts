@@ -46,5 +46,10 @@ export const useStyles = createStyleHook((colors) => ({
         borderTopWidth: 0,
         borderColor: colors.textSecondary,
     },
-    zoomButtons: { position: 'absolute', right: SCREEN_MARGIN, gap: 8 },
+    zoomButtons: {
+        position: 'absolute',
+        right: SCREEN_MARGIN,
+        flexDirection: 'row-reverse',
+        gap: 8,
+    },
 }));

@@ -43,7 +43,7 @@ export function HikeDetails({
             ) : (
                 <QueryPlaceholder
                     query={query}
-                    errorTitle="This hike could not be loaded"
+                    errorTitle="This hike couldn’t be loaded"
                     skeletonHeights={[43]}
                 />
             )}

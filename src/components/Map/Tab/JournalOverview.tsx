@@ -185,7 +185,7 @@ export function JournalOverview({
             >
                 {routesQuery.error && (
                     <FailureCard
-                        title="Your routes could not be loaded"
+                        title="Your routes couldn’t be loaded"
                         error={routesQuery.error}
                         onRetry={routesQuery.refetch}
                     />

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../Common/AppText';
@@ -9,6 +9,10 @@ import { FailureCard, SEARCH_FAILURE_TITLE } from './FailureNotice';
 import { NearbyFilterChips } from './NearbyFilterChips';
 import { useStyles } from './style';
 import type { NearbySpots } from './useNearbySpots';
+
+const SEARCH_LABEL = 'Search summits, huts, lakes';
+/** In a narrower window, at the default text size, `SEARCH_LABEL` does not fit the field. */
+const MIN_FULL_LABEL_WIDTH = 330;
 
 interface MapControlsProps extends PropsWithChildren {
     searchText: string;
@@ -26,13 +30,16 @@ export function MapControls(props: MapControlsProps): ReactElement {
         props;
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const { width, fontScale } = useWindowDimensions();
+    const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
     const isNearbyOn = nearby.filter !== 'off';
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
             <View style={[styles.controls, { paddingTop: insets.top + 8 }]}>
                 <View style={styles.raised}>
                     <SearchField
-                        placeholder="Search summits, huts, lakes"
+                        accessibilityLabel={SEARCH_LABEL}
+                        placeholder={isNarrow ? 'Search places' : SEARCH_LABEL}
                         value={searchText}
                         onChangeText={onSearchTextChange}
                     />

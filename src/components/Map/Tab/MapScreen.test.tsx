@@ -227,6 +227,6 @@ describe('location', () => {
 
         await pressButton('Show my location');
 
-        expect(await screen.findByText(/position could not be found/)).toBeOnTheScreen();
+        expect(await screen.findByText(/position couldn’t be found/)).toBeOnTheScreen();
     });
 });

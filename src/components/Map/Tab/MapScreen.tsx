@@ -26,7 +26,7 @@ export function MapScreen({ route }: { route: RouteProp<TabParamList, 'Map'> }):
             <ScrollContent>
                 <QueryPlaceholder
                     query={placesQuery.data ? boundsQuery : placesQuery}
-                    errorTitle="The map could not be loaded"
+                    errorTitle="The map couldn’t be loaded"
                     skeletonHeights={[48, 520]}
                 />
             </ScrollContent>

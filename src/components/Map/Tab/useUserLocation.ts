@@ -13,7 +13,7 @@ const PERMISSION_EXPLANATION: Confirmation = {
     cancelLabel: 'Not now',
 };
 const UNAVAILABLE_MESSAGE =
-    'Your position could not be found. Check that location is on, and try again under open sky.';
+    'Your position couldn’t be found. Check that location is on, and try again under open sky.';
 
 interface UserLocation {
     coordinate: Coordinate | null;
