@@ -22,7 +22,7 @@ export function DataCredits(): ReactElement {
                     <ListRow
                         icon="map-marker-outline"
                         title={formatCount(query.data.placeCount, 'built-in place')}
-                        subtitle={query.data.attributions.join('\n')}
+                        subtitle={query.data.attributions.join('\n\n')}
                     />
                 )}
                 <ListRow

@@ -25,7 +25,7 @@ function CsvExportForm({ hikes }: { hikes: ExportableHike[] }): ReactElement {
                 title="All your hikes"
                 subtitle="For Excel, Numbers or any spreadsheet"
                 stats={[
-                    buildCountStat('Hikes', hikes.length),
+                    buildCountStat(hikes.length, 'Hike'),
                     {
                         label: 'Distance',
                         quantity: getDistanceQuantity(sumKnownValues('distanceM'), units),

@@ -41,12 +41,9 @@ export function GpxExportForm({ allHikes, selectedHike }: GpxExportFormProps): R
                         : 'For map apps and GPS devices'
                 }
                 stats={[
-                    buildCountStat(
-                        routedHikes.length === 1 ? 'Track' : 'Tracks',
-                        routedHikes.length,
-                    ),
+                    buildCountStat(routedHikes.length, 'Route'),
                     { label: 'Distance', quantity: getDistanceQuantity(distanceM || null, units) },
-                    buildCountStat('Points', sumBy(routedHikes, 'pointCount')),
+                    buildCountStat(sumBy(routedHikes, 'pointCount'), 'Point'),
                 ]}
             />
             {skippedCount > 0 && (

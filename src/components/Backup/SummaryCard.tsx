@@ -21,15 +21,19 @@ interface SummaryCardProps {
     stats: SummaryStat[];
 }
 
-export function buildCountStat(label: string, count: number): SummaryStat {
-    return { label, quantity: getIntegerQuantity(count, '') };
+export function buildCountStat(
+    count: number,
+    singular: string,
+    plural = `${singular}s`,
+): SummaryStat {
+    return { label: count === 1 ? singular : plural, quantity: getIntegerQuantity(count, '') };
 }
 
 export function buildJournalStats(counts: JournalCounts): SummaryStat[] {
     return [
-        buildCountStat('Hikes', counts.hikeCount),
-        buildCountStat('Places', counts.placeCount),
-        buildCountStat('Photos, videos', counts.mediaCount),
+        buildCountStat(counts.hikeCount, 'Hike'),
+        buildCountStat(counts.placeCount, 'Place'),
+        buildCountStat(counts.mediaCount, 'Photo or video', 'Photos, videos'),
     ];
 }
 

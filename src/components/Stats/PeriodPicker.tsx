@@ -31,7 +31,7 @@ export function PeriodPicker({ period, lastPeriod, onSelect }: PeriodPickerProps
         return (
             <QueryPlaceholder
                 query={query}
-                errorTitle="Your hikes could not be loaded"
+                errorTitle="Your hikes couldn’t be loaded"
                 skeletonHeights={[150]}
             />
         );

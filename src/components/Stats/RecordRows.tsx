@@ -33,7 +33,7 @@ export function RecordRows({ records }: { records: HikeRecord[] }): ReactElement
                     title={RECORDS[figure].label}
                     subtitle={title}
                     trailing={
-                        <AppText variant="bodyBold" maxFontSizeMultiplier={1.25}>
+                        <AppText variant="bodyBold">
                             {RECORDS[figure].formatValue(value, units)}
                         </AppText>
                     }

@@ -86,7 +86,7 @@ export function StatsScreen(): ReactElement {
                 ) : (
                     <QueryPlaceholder
                         query={allTimeQuery.error ? allTimeQuery : periodQuery}
-                        errorTitle="Your stats could not be loaded"
+                        errorTitle="Your stats couldn’t be loaded"
                         skeletonHeights={SKELETON_HEIGHTS}
                     />
                 )}

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { getIntegerQuantity } from '../../domain/format';
+import { getIntegerQuantity, type Quantity } from '../../domain/format';
 import { formatChange, getMetricQuantity, METRIC_LABELS } from '../../domain/stats/metrics';
-import type { PeriodStats } from '../../domain/stats/types';
+import type { Metric, PeriodStats } from '../../domain/stats/types';
 import { useUnits } from '../../store/settings.store';
 import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
@@ -23,15 +23,21 @@ export function TotalsCard({ stats }: { stats: PeriodStats }): ReactElement {
         width / fontScale < MIN_SINGLE_LINE_WIDTH ? styles.halfWidthTotal : styles.total;
     const { totals, summits } = stats;
     const change = totals.hikeCount > 0 ? formatChange(stats, 'distanceM') : null;
+    const buildStat = (metric: Metric): { label: string; quantity: Quantity } => ({
+        label: METRIC_LABELS[metric],
+        quantity: getMetricQuantity(metric, totals[metric], units),
+    });
+    // The time is last, because "8 h 30" would run into a count that follows it.
+    const secondaryStats = [
+        buildStat('hikeCount'),
+        buildStat('ascentM'),
+        { label: 'Summits reached', quantity: getIntegerQuantity(summits.length, '') },
+        buildStat('durationSec'),
+    ];
     return (
         <Card testID="period-totals" style={styles.totalsCard}>
             <View style={styles.headline}>
-                <Stat
-                    isOnSlate
-                    variant="display"
-                    label={METRIC_LABELS.distanceM}
-                    quantity={getMetricQuantity('distanceM', totals.distanceM, units)}
-                />
+                <Stat isOnSlate variant="display" {...buildStat('distanceM')} />
                 {change && (
                     <View style={styles.change}>
                         <AppText variant="label" color="slate" maxFontSizeMultiplier={1.5}>
@@ -41,21 +47,9 @@ export function TotalsCard({ stats }: { stats: PeriodStats }): ReactElement {
                 )}
             </View>
             <View style={styles.totals}>
-                {(['hikeCount', 'ascentM', 'durationSec'] as const).map((metric) => (
-                    <Stat
-                        key={metric}
-                        isOnSlate
-                        label={METRIC_LABELS[metric]}
-                        quantity={getMetricQuantity(metric, totals[metric], units)}
-                        style={totalStyle}
-                    />
+                {secondaryStats.map((stat) => (
+                    <Stat key={stat.label} isOnSlate style={totalStyle} {...stat} />
                 ))}
-                <Stat
-                    isOnSlate
-                    label="Summits reached"
-                    quantity={getIntegerQuantity(summits.length, '')}
-                    style={totalStyle}
-                />
             </View>
         </Card>
     );
