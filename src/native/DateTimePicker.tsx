@@ -6,6 +6,9 @@ import { PickerDialog } from '../components/Common/PickerDialog';
 import type { DateTimePickerProps } from '../ports/dateTimePicker';
 import { useColors } from '../providers/ThemeProvider';
 
+/** The range that Android's picker has by default. iOS's has no limit. */
+const DATE_RANGE = { minimumDate: new Date(1900, 0, 1), maximumDate: new Date(2100, 11, 31) };
+
 /** Opens the dialog once. The library's component reopens it whenever a callback changes. */
 function AndroidPicker({ mode, value, onConfirm, onDismiss }: DateTimePickerProps): null {
     const openDialog = useEffectEvent(() =>
@@ -26,6 +29,7 @@ function IosPicker({ mode, value, onConfirm, onDismiss }: DateTimePickerProps): 
     return (
         <PickerDialog onConfirm={() => onConfirm(selectedDate)} onDismiss={onDismiss}>
             <SystemPicker
+                {...DATE_RANGE}
                 mode={mode}
                 display={mode === 'date' ? 'inline' : 'spinner'}
                 value={selectedDate}
