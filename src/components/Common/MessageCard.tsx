@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
+import type { ColorName } from '../../theme/colors';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -62,15 +63,29 @@ export function ErrorCard({ title, error, onRetry, children }: ErrorCardProps): 
     );
 }
 
-/** A failure that stays beside the input that caused it. */
-export function ErrorNotice({ message }: { message: string }): ReactElement {
+interface NoticeProps extends ViewProps {
+    icon: IconName;
+    iconColor: ColorName;
+}
+
+/** A compact card with an icon beside its children. */
+export function Notice({ icon, iconColor, children, ...viewProps }: NoticeProps): ReactElement {
     const styles = useStateStyles();
     return (
-        <Card isFlush accessible role="alert" style={styles.notice}>
-            <Icon name="alert-circle-outline" color="danger" />
-            <AppText variant="label" color="danger" style={styles.noticeText}>
+        <Card isFlush style={styles.notice} {...viewProps}>
+            <Icon name={icon} color={iconColor} />
+            <View style={styles.fill}>{children}</View>
+        </Card>
+    );
+}
+
+/** A failure that stays beside the input that caused it. */
+export function ErrorNotice({ message }: { message: string }): ReactElement {
+    return (
+        <Notice accessible role="alert" icon="alert-circle-outline" iconColor="danger">
+            <AppText variant="label" color="danger">
                 {message}
             </AppText>
-        </Card>
+        </Notice>
     );
 }

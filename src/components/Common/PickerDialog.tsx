@@ -21,7 +21,7 @@ export function PickerDialog({ onConfirm, onDismiss, children }: PickerDialogPro
                 <Pressable
                     role="button"
                     accessibilityLabel="Close"
-                    style={styles.noticeText}
+                    style={styles.fill}
                     onPress={onDismiss}
                 />
                 <View

@@ -31,7 +31,7 @@ export function ProgressCard({
     return (
         <Card>
             <View style={styles.progressTitle}>
-                <View style={styles.noticeText}>
+                <View style={styles.fill}>
                     <AppText variant="heading">{title}</AppText>
                     {detail ? (
                         <AppText variant="caption" color="textSecondary" numberOfLines={2}>

@@ -42,12 +42,14 @@ export function ToastHost(): ReactElement {
 interface Toasts {
     showSuccess(message: string): void;
     showError(error: { message?: string }): void;
+    /** Shows the error of a mutation, or else `successMessage`. Returns whether it succeeded. */
+    showResult(result: { error?: { message?: string } }, successMessage: string): boolean;
 }
 
 export function useToast(): Toasts {
     const { haptics } = useAdapters();
-    return useMemo(
-        () => ({
+    return useMemo(() => {
+        const toasts: Toasts = {
             showSuccess(message) {
                 haptics.playSuccess();
                 AccessibilityInfo.announceForAccessibility(message);
@@ -58,7 +60,15 @@ export function useToast(): Toasts {
                 AccessibilityInfo.announceForAccessibility(message);
                 Toast.show({ type: 'error', text1: message, visibilityTime: 6000 });
             },
-        }),
-        [haptics],
-    );
+            showResult({ error }, successMessage) {
+                if (error) {
+                    toasts.showError(error);
+                } else {
+                    toasts.showSuccess(successMessage);
+                }
+                return !error;
+            },
+        };
+        return toasts;
+    }, [haptics]);
 }

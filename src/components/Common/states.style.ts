@@ -2,6 +2,7 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { CARD_GAP, CARD_RADIUS, SCREEN_MARGIN, SHEET_RADIUS } from '../../theme/metrics';
 
 export const useStateStyles = createStyleHook((colors) => ({
+    fill: { flex: 1 },
     illustration: { height: 200 },
     messageBody: { padding: 20, gap: CARD_GAP },
     centeredText: { textAlign: 'center' },
@@ -16,8 +17,7 @@ export const useStateStyles = createStyleHook((colors) => ({
         backgroundColor: colors.background,
     },
     messageActions: { marginTop: 4, gap: CARD_GAP },
-    notice: { flexDirection: 'row', gap: CARD_GAP, padding: 14 },
-    noticeText: { flex: 1 },
+    notice: { flexDirection: 'row', gap: CARD_GAP, padding: 16 },
     skeletons: { gap: CARD_GAP },
     skeleton: { borderRadius: CARD_RADIUS, backgroundColor: colors.divider },
     progressTrack: {

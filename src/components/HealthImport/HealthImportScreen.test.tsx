@@ -147,7 +147,7 @@ describe('loading', () => {
 
         await pressButton('Import from Health');
 
-        expect(await screen.findByText('Couldn’t read all your workouts')).toBeOnTheScreen();
+        expect(await screen.findByText('Older workouts couldn’t be read')).toBeOnTheScreen();
         expect(await findCheckbox(/Kofel/)).toBeOnTheScreen();
     });
 
@@ -307,7 +307,7 @@ describe('importing', () => {
 
         await pressButton('Import 2 workouts');
 
-        expect(await screen.findByText('Couldn’t import 1 of 2 workouts.')).toBeOnTheScreen();
+        expect(await screen.findByText('1 of 2 workouts couldn’t be imported.')).toBeOnTheScreen();
         await screen.findByRole('button', { name: 'Import 1 workout' });
         expect(screen.getByRole('checkbox')).toHaveAccessibleName(/Kofel.*reported an error/);
     });

@@ -22,7 +22,7 @@ export function LoadingStatus({ error, retry, hasWorkouts }: LoadingStatusProps)
     if (error) {
         return (
             <ErrorCard
-                title={`Couldn’t read ${hasWorkouts ? 'all ' : ''}your workouts`}
+                title={`${hasWorkouts ? 'Older' : 'Your'} workouts couldn’t be read`}
                 error={error}
                 onRetry={retry}
             />

@@ -22,7 +22,7 @@ export function PermissionExplanation(): ReactElement {
                 <ListRow
                     icon="hiking"
                     title="Hikes and walks"
-                    subtitle="With distance, ascent, energy and heart rate"
+                    subtitle="With distance, elevation gain, energy and heart rate"
                 />
                 <ListRow icon="map-marker-path" title="Routes" subtitle={routeHelp} />
                 <ListRow

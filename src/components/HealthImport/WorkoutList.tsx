@@ -6,6 +6,7 @@ import { formatMonth } from '../../domain/formatDate';
 import type { WorkoutCandidate } from '../../domain/health/candidate';
 import { ListCell } from '../Common/Card';
 import { GroupHeading } from '../Common/Heading';
+import { useLayoutStyles } from '../Common/layout.style';
 import { useStyles } from './style';
 import { useVisibleDistances } from './useVisibleDistances';
 import { WorkoutRow } from './WorkoutRow';
@@ -52,6 +53,7 @@ export function WorkoutList({
     footer,
 }: WorkoutListProps): ReactElement {
     const styles = useStyles();
+    const layoutStyles = useLayoutStyles();
     const items = useMemo(() => buildItems(workouts), [workouts]);
     // FlashList reports changes of index only, so it is silent when another workout takes a row.
     const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
@@ -65,7 +67,7 @@ export function WorkoutList({
         <FlashList
             data={items}
             keyExtractor={({ workout }) => workout.id}
-            contentContainerStyle={styles.listContent}
+            contentContainerStyle={layoutStyles.listContent}
             viewabilityConfig={VIEWABILITY_CONFIG}
             onViewableItemsChanged={({ viewableItems }) =>
                 setVisibleIndexes(viewableItems.map(({ index }) => index))

@@ -4,7 +4,6 @@ import { CARD_GAP, SCREEN_MARGIN, TOUCH_SIZE } from '../../theme/metrics';
 export const useStyles = createStyleHook((colors) => ({
     fill: { flex: 1 },
     toolbar: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },
-    listContent: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
     listHeader: { gap: CARD_GAP },
     listFooter: { gap: CARD_GAP, paddingTop: CARD_GAP },
     row: {
@@ -29,12 +28,10 @@ export const useStyles = createStyleHook((colors) => ({
     distanceSkeleton: { width: 56, height: 14, borderRadius: 7, backgroundColor: colors.divider },
     explanationRows: { marginHorizontal: -16 },
     rowNote: { marginTop: 2 },
-    notice: {
-        flexDirection: 'row',
-        gap: CARD_GAP,
-        paddingHorizontal: 16,
-        paddingTop: 14,
-        paddingBottom: 2,
+    noticeAction: {
+        minHeight: TOUCH_SIZE,
+        marginBottom: -CARD_GAP,
+        justifyContent: 'center',
+        alignSelf: 'flex-start',
     },
-    noticeAction: { minHeight: TOUCH_SIZE, justifyContent: 'center', alignSelf: 'flex-start' },
 }));

@@ -27,7 +27,7 @@ function formatFailures(result: HealthImportResult): string | null {
     const failureCount = Object.keys(result.failureMessagesByWorkoutId).length;
     const attemptCount = formatCount(failureCount + result.hikeIds.length, 'workout');
     return failureCount > 0
-        ? `Couldn’t import ${formatInteger(failureCount)} of ${attemptCount}.`
+        ? `${formatInteger(failureCount)} of ${attemptCount} couldn’t be imported.`
         : null;
 }
 

@@ -25,15 +25,8 @@ export function HikeActions({
             confirmLabel: 'Delete',
             isDestructive: true,
         });
-        if (!isConfirmed) {
-            return;
-        }
-        const { error } = await deleteHike(hike.id);
-        if (error) {
-            toast.showError(error);
-        } else {
+        if (isConfirmed && toast.showResult(await deleteHike(hike.id), 'Hike deleted')) {
             navigation.goBack();
-            toast.showSuccess('Hike deleted');
         }
     }
 

@@ -3,12 +3,12 @@ import { useRef, useState, type ReactElement } from 'react';
 
 import type { GpxFileReview } from '../../domain/gpx/review';
 import { Button } from '../Common/Button';
+import { useLayoutStyles } from '../Common/layout.style';
 import { ErrorNotice } from '../Common/MessageCard';
 import { ProgressCard } from '../Common/ProgressCard';
 import { Screen } from '../Common/Screen';
 import type { ReviewItem } from './reviewItems';
 import { ReviewRow } from './ReviewRow';
-import { useStyles } from './style';
 import { formatItemCounts, useGpxImport } from './useGpxImport';
 import { useReviewForm } from './useReviewForm';
 
@@ -22,7 +22,7 @@ interface ImportReviewProps {
 }
 
 export function ImportReview({ header, reviews, onChooseFiles }: ImportReviewProps): ReactElement {
-    const styles = useStyles();
+    const layoutStyles = useLayoutStyles();
     const listRef = useRef<FlashListRef<ReviewItem>>(null);
     const form = useReviewForm(reviews);
     const gpxImport = useGpxImport(form);
@@ -70,7 +70,7 @@ export function ImportReview({ header, reviews, onChooseFiles }: ImportReviewPro
                 getItemType={({ type }) => type}
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="interactive"
-                contentContainerStyle={styles.listContent}
+                contentContainerStyle={layoutStyles.listContent}
                 renderItem={({ item, index }) => (
                     <ReviewRow
                         item={item}

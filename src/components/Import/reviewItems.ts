@@ -16,7 +16,7 @@ export interface WaypointItem {
     spot: Spot;
 }
 
-export interface ProblemItem {
+interface ProblemItem {
     type: 'problem';
     key: string;
     title: string;

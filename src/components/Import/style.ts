@@ -1,9 +1,8 @@
 import { createStyleHook } from '../../theme/createStyleHook';
-import { CARD_GAP, SCREEN_MARGIN } from '../../theme/metrics';
+import { CARD_GAP } from '../../theme/metrics';
 
 export const useStyles = createStyleHook((colors) => ({
     fill: { flex: 1 },
-    listContent: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
     cardItem: { paddingBottom: CARD_GAP },
     trackHeader: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
     thumbnail: { padding: 4, borderRadius: 10, backgroundColor: colors.mapLand },
@@ -16,5 +15,4 @@ export const useStyles = createStyleHook((colors) => ({
         borderRadius: 10,
         backgroundColor: colors.background,
     },
-    problem: { flexDirection: 'row', gap: CARD_GAP, padding: 16 },
 }));

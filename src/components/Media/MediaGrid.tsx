@@ -81,7 +81,7 @@ export function MediaGrid({
                 {!mediaItems && (
                     <QueryPlaceholder
                         query={query}
-                        errorTitle="Couldn’t load the photos"
+                        errorTitle="Your photos couldn’t be loaded"
                         skeletonHeights={[116, 116, 116]}
                     />
                 )}

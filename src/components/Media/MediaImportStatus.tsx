@@ -88,7 +88,7 @@ export function MediaImportStatus({
             return <FailureSummary summary={state.summary} onDismiss={dismiss} />;
         case 'failed':
             return (
-                <ErrorCard title="Couldn’t add photos" error={state} onRetry={start}>
+                <ErrorCard title="Your photos couldn’t be added" error={state} onRetry={start}>
                     <Button label="Not now" variant="tonal" onPress={dismiss} />
                 </ErrorCard>
             );

@@ -28,7 +28,7 @@ export function MediaSection({ hikeId }: { hikeId: string }): ReactElement {
             {!mediaItems && (
                 <QueryPlaceholder
                     query={query}
-                    errorTitle="Couldn’t load the photos"
+                    errorTitle="Your photos couldn’t be loaded"
                     skeletonHeights={[200]}
                 />
             )}
@@ -40,7 +40,7 @@ export function MediaSection({ hikeId }: { hikeId: string }): ReactElement {
                     <ListRow
                         icon="image-plus"
                         title={addAction.accessibilityLabel}
-                        subtitle="Your earliest photo becomes the cover."
+                        subtitle="Your earliest photo becomes the cover"
                         accessibilityLabel={addAction.accessibilityLabel}
                         onPress={mediaImport.start}
                     />

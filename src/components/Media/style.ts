@@ -57,7 +57,6 @@ export const useStyles = createStyleHook((colors) => ({
     gridTile: { flex: 1, borderRadius: 8, overflow: 'hidden' },
 
     failure: { flexDirection: 'row', gap: CARD_GAP },
-    batchContent: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
     batchIntro: { gap: 4 },
     batchGroup: { marginTop: CARD_GAP },
     strip: { gap: TILE_GAP, paddingHorizontal: 16, paddingBottom: 16 },

@@ -20,21 +20,9 @@ export function useMediaActions(hikeId: string): MediaActions {
     const [requestCoverChange] = useSetCoverMutation();
     const [requestDeletion] = useDeleteMediaMutation();
 
-    function reportResult(
-        { error }: { error?: { message?: string } },
-        successMessage: string,
-    ): boolean {
-        if (error) {
-            toast.showError(error);
-        } else {
-            toast.showSuccess(successMessage);
-        }
-        return !error;
-    }
-
     return {
         async setCover(media) {
-            return reportResult(
+            return toast.showResult(
                 await requestCoverChange({ hikeId, mediaId: media.id }),
                 'Cover changed',
             );
@@ -47,7 +35,7 @@ export function useMediaActions(hikeId: string): MediaActions {
                 hikeId,
                 mediaIds: mediaItems.map(({ id }) => id),
             });
-            return reportResult(result, `Deleted ${formatMediaCount(mediaItems)}`);
+            return toast.showResult(result, `Deleted ${formatMediaCount(mediaItems)}`);
         },
         async shareMedia(media) {
             if (!(await dialogs.requestConfirmation(buildShareConfirmation(media)))) {

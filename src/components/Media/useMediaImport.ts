@@ -9,7 +9,7 @@ import { useToast } from '../Common/Toast';
 import { useDiscardGuard } from '../Common/useDiscardGuard';
 import { STOP_ADDING_CONFIRMATION } from './confirmations';
 
-export type MediaImportState =
+type MediaImportState =
     | { status: 'idle' }
     | { status: 'running'; progress: Progress | null }
     | { status: 'failed'; message: string }

@@ -41,15 +41,8 @@ export function PlaceDetailScreen({
             confirmLabel: 'Delete',
             isDestructive: true,
         });
-        if (!isConfirmed) {
-            return;
-        }
-        const { error } = await deletePlace(placeId);
-        if (error) {
-            toast.showError(error);
-        } else {
+        if (isConfirmed && toast.showResult(await deletePlace(placeId), 'Place deleted')) {
             navigation.goBack();
-            toast.showSuccess('Place deleted');
         }
     }
 

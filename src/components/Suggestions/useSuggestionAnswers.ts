@@ -6,7 +6,7 @@ import { useAdapters } from '../../providers/AdaptersContext';
 import { useAnswerSuggestionsMutation } from '../../store/suggestion.store';
 import { useToast } from '../Common/Toast';
 
-export interface HikeSuggestion {
+interface HikeSuggestion {
     hikeId: string;
     suggestion: Suggestion;
 }

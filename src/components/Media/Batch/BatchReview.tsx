@@ -9,6 +9,7 @@ import { formatMediaCount } from '../../../domain/mediaFormat';
 import { AppText } from '../../Common/AppText';
 import { Card, ListCell } from '../../Common/Card';
 import { GroupHeading } from '../../Common/Heading';
+import { useLayoutStyles } from '../../Common/layout.style';
 import { ListRow } from '../../Common/ListRow';
 import { useStyles } from '../style';
 import { Thumbnail } from '../Thumbnail';
@@ -76,6 +77,7 @@ export function BatchReview({
     onToggleHike,
 }: BatchReviewProps): ReactElement {
     const styles = useStyles();
+    const layoutStyles = useLayoutStyles();
     const hikeCount = batch.groups.length;
 
     function renderRow(row: BatchRow): ReactElement {
@@ -106,7 +108,7 @@ export function BatchReview({
             data={buildBatchRows(batch)}
             getItemType={({ type }) => type}
             renderItem={({ item }) => renderRow(item)}
-            contentContainerStyle={styles.batchContent}
+            contentContainerStyle={layoutStyles.listContent}
             ListHeaderComponent={
                 <View style={styles.batchIntro}>
                     <AppText role="heading" variant="title">

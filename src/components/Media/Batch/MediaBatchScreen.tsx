@@ -69,7 +69,11 @@ export function MediaBatchScreen({ navigation }: RootScreenProps<'MediaBatch'>):
                 )}
                 {state.status === 'running' && <MediaProgress {...state} />}
                 {state.status === 'failed' && (
-                    <ErrorCard title="Couldn’t add photos" error={state} onRetry={pickBatch} />
+                    <ErrorCard
+                        title="Your photos couldn’t be added"
+                        error={state}
+                        onRetry={pickBatch}
+                    />
                 )}
                 {state.status === 'finished' &&
                     (state.summary.failures.length > 0 ? (

@@ -10,7 +10,7 @@ import {
     useStoreMediaGroupsTask,
 } from '../../../store/media.store';
 
-export type MediaBatchState =
+type MediaBatchState =
     | { status: 'idle' }
     | {
           status: 'running';

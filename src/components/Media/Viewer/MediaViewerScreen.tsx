@@ -29,7 +29,7 @@ export function MediaViewerScreen({
                 <ScrollContent>
                     <QueryPlaceholder
                         query={query}
-                        errorTitle="Couldn’t load the photos"
+                        errorTitle="Your photos couldn’t be loaded"
                         skeletonHeights={[360]}
                     />
                 </ScrollContent>
