@@ -1,15 +1,17 @@
 import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Page } from 'playwright-core';
+import type { Page, Request } from 'playwright-core';
 
 import { launchPreviewBrowser } from '../../test/support/browser';
 import { deleteTemporaryDirectories } from '../../test/support/testContext';
 import type { ScreenshotTour } from './screenshot';
 
 const TOUR_DIRECTORY = path.resolve('scripts/screenshots/tours');
-const ANIMATION_MS = 700;
+const ANIMATION_MS = 450;
 const THEME_CHANGE_MS = 300;
+const NETWORK_IDLE_MS = 250;
+const NETWORK_IDLE_TIMEOUT_MS = 15_000;
 
 const { values: options, positionals: namePrefixes } = parseArgs({
     allowPositionals: true,
@@ -32,6 +34,28 @@ async function loadTours(): Promise<ScreenshotTour[]> {
                 namePrefixes.length === 0 ||
                 namePrefixes.some((prefix) => tour.name.startsWith(prefix)),
         );
+}
+
+/** Returns a function that waits until the device server has answered the page's requests. */
+function trackRequests(page: Page): () => Promise<void> {
+    const pendingRequests = new Set<Request>();
+    let lastResponseTime = 0;
+    function markFinished(request: Request): void {
+        pendingRequests.delete(request);
+        lastResponseTime = Date.now();
+    }
+    page.on('request', (request) => pendingRequests.add(request));
+    page.on('requestfinished', markFinished);
+    page.on('requestfailed', markFinished);
+
+    return async () => {
+        const deadline = Date.now() + NETWORK_IDLE_TIMEOUT_MS;
+        const isIdle = (): boolean =>
+            pendingRequests.size === 0 && Date.now() - lastResponseTime >= NETWORK_IDLE_MS;
+        do {
+            await page.waitForTimeout(NETWORK_IDLE_MS);
+        } while (!isIdle() && Date.now() < deadline);
+    };
 }
 
 async function captureBothThemes(page: Page, name: string): Promise<void> {
@@ -57,7 +81,11 @@ async function captureScreenshots(): Promise<void> {
                 fontScale: Number(options['font-scale']),
                 pixelRatio: Number(options['pixel-ratio']),
             });
-            await visitStates(page, (stateName) => captureBothThemes(page, `${name}-${stateName}`));
+            const waitForNetworkIdle = trackRequests(page);
+            await visitStates(page, async (stateName) => {
+                await waitForNetworkIdle();
+                await captureBothThemes(page, `${name}-${stateName}`);
+            });
         } catch (error) {
             console.error(`Tour ${name} failed:`, error);
             process.exitCode = 1;

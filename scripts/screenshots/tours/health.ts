@@ -49,6 +49,7 @@ export const TOURS: ScreenshotTour[] = [
         await getText(page, 'Continue').waitFor();
         await capture('explanation');
         await pressButton(page, 'Continue');
+        await getText(page, 'Health access is off').waitFor();
         await capture('screen');
     }),
     createImportTour('health-slow', async (page, capture) => {

@@ -103,6 +103,7 @@ export const TOURS: ScreenshotTour[] = [
             await getField(page, 'Title').fill('Ridge loop');
             await getField(page, 'Hours').fill('3');
             await pressButton(page, 'Save');
+            await getText(page, /^Not saved/).waitFor();
             await capture('editor');
         },
     },
