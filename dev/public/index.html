@@ -42,6 +42,7 @@
             }
             div:has(> input[role='switch']) > div:nth-child(2) {
                 background: #fff !important;
+                top: 3px !important;
                 left: 3px !important;
                 margin: 0 !important;
             }

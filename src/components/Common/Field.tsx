@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { useFieldStyles } from './fields.style';
@@ -38,13 +38,17 @@ export function Field({
     );
 }
 
-/** Inputs side by side, in equal columns. */
+/** At the default font scale. */
+const MIN_COLUMN_WIDTH = 120;
+
+/** Inputs side by side in equal columns, or stacked when the text is large. */
 export function FieldRow({ children }: PropsWithChildren): ReactElement {
     const styles = useFieldStyles();
+    const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
     return (
         <View style={styles.row}>
             {Children.map(children, (child) => (
-                <View style={styles.column}>{child}</View>
+                <View style={[styles.column, { flexBasis }]}>{child}</View>
             ))}
         </View>
     );

@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useLayoutStyles } from './layout.style';
 import { Touchable } from './Touchable';
+import { useShowsLeadingIcons } from './useTextRelativeWidth';
 
 interface ListRowProps {
     title: string;
@@ -35,10 +36,13 @@ export function ListRow({
     accessibilityLabel,
 }: ListRowProps): ReactElement {
     const styles = useLayoutStyles();
+    const showsLeadingIcons = useShowsLeadingIcons();
     const isCheckbox = isChecked !== undefined;
     const content = (
         <>
-            {leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'tint'} />)}
+            {showsLeadingIcons &&
+                (leading ??
+                    (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'tint'} />))}
             <View style={styles.rowContent}>
                 <View style={styles.rowText}>
                     <AppText variant="bodyMedium" color={isDestructive ? 'danger' : 'text'}>

@@ -14,10 +14,17 @@ interface MessageCardProps extends PropsWithChildren {
     message: string;
     /** Shown in place of the ridgeline illustration, for a compact card. */
     icon?: IconName;
+    iconColor?: ColorName;
 }
 
 /** An empty state or an explanation. Its children are the next actions. */
-export function MessageCard({ title, message, icon, children }: MessageCardProps): ReactElement {
+export function MessageCard({
+    title,
+    message,
+    icon,
+    iconColor = 'tint',
+    children,
+}: MessageCardProps): ReactElement {
     const styles = useStateStyles();
     return (
         <Card isFlush>
@@ -29,7 +36,7 @@ export function MessageCard({ title, message, icon, children }: MessageCardProps
             <View style={styles.messageBody}>
                 {icon && (
                     <View style={styles.messageIcon}>
-                        <Icon name={icon} size={28} color="tint" />
+                        <Icon name={icon} size={28} color={iconColor} />
                     </View>
                 )}
                 <AppText
@@ -56,7 +63,12 @@ interface ErrorCardProps extends PropsWithChildren {
 
 export function ErrorCard({ title, error, onRetry, children }: ErrorCardProps): ReactElement {
     return (
-        <MessageCard icon="alert-circle-outline" title={title} message={error.message ?? ''}>
+        <MessageCard
+            icon="alert-circle-outline"
+            iconColor="danger"
+            title={title}
+            message={error.message ?? ''}
+        >
             <Button label="Try again" onPress={onRetry} />
             {children}
         </MessageCard>
@@ -83,7 +95,7 @@ export function Notice({ icon, iconColor, children, ...viewProps }: NoticeProps)
 export function ErrorNotice({ message }: { message: string }): ReactElement {
     return (
         <Notice accessible role="alert" icon="alert-circle-outline" iconColor="danger">
-            <AppText variant="label" color="danger">
+            <AppText variant="label" color="danger" maxFontSizeMultiplier={1.5}>
                 {message}
             </AppText>
         </Notice>

@@ -34,7 +34,12 @@ export function ProgressCard({
                 <View style={styles.fill}>
                     <AppText variant="heading">{title}</AppText>
                     {detail ? (
-                        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+                        <AppText
+                            variant="caption"
+                            color="textSecondary"
+                            numberOfLines={3}
+                            maxFontSizeMultiplier={1.5}
+                        >
                             {detail}
                         </AppText>
                     ) : null}

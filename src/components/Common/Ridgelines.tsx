@@ -10,7 +10,7 @@ const STEP = 4;
 
 /** Returns a closed silhouette. Folded sine waves give sharp summits and rounded valleys. */
 function buildRidgePath(layerIndex: number, seed: number): string {
-    const baseY = 118 + layerIndex * 35;
+    const baseY = 112 + layerIndex * 29;
     const amplitude = 52 - layerIndex * 9;
     const phase = seed * 1.37 + layerIndex * 2.3;
     const vertices = [];
@@ -37,7 +37,7 @@ export const Ridgelines = memo(function Ridgelines({ seed = 0 }: { seed?: number
             preserveAspectRatio="xMidYMid slice"
         >
             <Rect width={WIDTH} height={HEIGHT} fill={colors.sky} />
-            <Circle cx={270 - ((seed * 53) % 90)} cy={66} r={22} fill={colors.sun} />
+            <Circle cx={270 - ((seed * 53) % 90)} cy={62} r={22} fill={colors.sun} />
             {colors.ridges.map((ridgeColor, layerIndex) => (
                 <Path key={ridgeColor} d={buildRidgePath(layerIndex, seed)} fill={ridgeColor} />
             ))}

@@ -15,7 +15,12 @@ function ToastBody({ icon, message }: { icon: IconName; message?: string }): Rea
     return (
         <View style={styles.toast}>
             <Icon name={icon} color="mint" />
-            <AppText variant="label" color="onSlate" style={styles.toastText}>
+            <AppText
+                variant="label"
+                color="onSlate"
+                maxFontSizeMultiplier={1.5}
+                style={styles.toastText}
+            >
                 {message}
             </AppText>
         </View>

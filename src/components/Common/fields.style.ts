@@ -15,7 +15,7 @@ export const useFieldStyles = createStyleHook((colors) => ({
     },
     suffix: { paddingRight: 14 },
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-    column: { flexGrow: 1, flexBasis: 120 },
+    column: { flexGrow: 1, flexShrink: 1 },
     pickerButton: {
         flexGrow: 1,
         minWidth: '47%',

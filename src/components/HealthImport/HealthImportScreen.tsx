@@ -15,7 +15,7 @@ export function HealthImportScreen({ route }: RootScreenProps<'HealthImport'>): 
     const { hikeId } = route.params;
     const { data: access, error, isFetching, refetch } = useGetHealthAccessQuery();
     useForegroundEffect(refetch);
-    const title = hikeId ? 'Add route from Health' : 'Import from Health';
+    const title = hikeId ? 'Add a route' : 'Import from Health';
 
     if (access?.status === 'granted') {
         return hikeId ? (

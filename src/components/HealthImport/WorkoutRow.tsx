@@ -97,7 +97,7 @@ export function WorkoutRow({
                     </View>
                     <AppText variant="bodyBold">{formatDuration(durationSec)}</AppText>
                 </View>
-                <AppText variant="caption" color="textSecondary">
+                <AppText variant="caption" color="textSecondary" numberOfLines={3}>
                     {`${formatTime(startAt)} · ${title}`}
                 </AppText>
                 {note && (

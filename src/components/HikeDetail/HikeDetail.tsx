@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { HikeOverview } from '../../domain/hike';
+import { SectionHeading } from '../Common/Heading';
 import { CoverButton } from '../Media/CoverButton';
 import { MediaSection } from '../Media/MediaSection';
 import { RouteSection } from '../Route/RouteSection';
-import { HikeSuggestionsCard } from '../Suggestions/HikeSuggestionsCard';
 import { CoverPage } from './CoverPage';
 import { HikeActions } from './HikeActions';
 import { HikeNotes } from './HikeNotes';
@@ -23,8 +23,8 @@ export function HikeDetail({ overview }: { overview: HikeOverview }): ReactEleme
             <HikeSummaryCard hike={hike} />
             <MediaSection hikeId={hike.id} />
             <HikeNotes hike={hike} />
+            <SectionHeading title="Route" />
             <RouteSection hikeId={hike.id}>
-                <HikeSuggestionsCard hikeId={hike.id} />
                 <HikePlaces hikeId={hike.id} places={places} />
             </RouteSection>
         </CoverPage>

@@ -9,6 +9,7 @@ import { SectionHeading } from '../Common/Heading';
 import { ListRow } from '../Common/ListRow';
 import { PlaceBadge } from '../Common/PlaceBadge';
 import { ReachedMark } from '../Places/ReachedMark';
+import { HikeSuggestionsCard } from '../Suggestions/HikeSuggestionsCard';
 
 export function HikePlaces({
     hikeId,
@@ -29,6 +30,7 @@ export function HikePlaces({
     return (
         <>
             <SectionHeading title="Places" action={places.length > 0 ? addAction : undefined} />
+            <HikeSuggestionsCard hikeId={hikeId} />
             <RowGroup>
                 {places.map((place) => (
                     <ListRow

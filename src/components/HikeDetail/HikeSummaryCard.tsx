@@ -11,6 +11,7 @@ import { Stat, StatRow } from '../Common/Stat';
 import { HeadlineStats } from '../HikeList/HeadlineStats';
 import { useStyles } from './style';
 
+const MAX_LARGE_TITLE_LENGTH = 48;
 const SOURCE_LABELS = { health: 'Imported from Health', gpx: 'Imported from a GPX file' };
 
 export function HikeSummaryCard({ hike }: { hike: Hike }): ReactElement {
@@ -33,7 +34,10 @@ export function HikeSummaryCard({ hike }: { hike: Hike }): ReactElement {
                 <AppText variant="caption" color="textSecondary">
                     {formatDateTime(hike.startAt)}
                 </AppText>
-                <AppText role="heading" variant="title">
+                <AppText
+                    role="heading"
+                    variant={hike.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+                >
                     {hike.title}
                 </AppText>
             </View>

@@ -16,6 +16,8 @@ import { useStyles } from './style';
 function TotalsCaption({ totals }: { totals: JournalTotals }): ReactElement {
     const styles = useStyles();
     const units = useUnits();
+    // The no-break space keeps the unit on the line of its number.
+    const distance = formatDistance(totals.distanceM, units).replace(' ', '\u00A0');
     return (
         <AppText
             variant="caption"
@@ -24,7 +26,7 @@ function TotalsCaption({ totals }: { totals: JournalTotals }): ReactElement {
             style={styles.totals}
         >
             {formatCount(totals.hikeCount, 'hike')}
-            {totals.distanceM ? ` · ${formatDistance(totals.distanceM, units)}` : ''}
+            {totals.distanceM ? ` · ${distance}` : ''}
         </AppText>
     );
 }

@@ -23,7 +23,7 @@ export function RouteCover({ outline }: { outline: RouteOutline }): ReactElement
                 <Path d={GRID_PATH} stroke={colors.text} strokeOpacity={0.06} />
             </Svg>
             <View>
-                <RouteThumbnail outline={outline} width={240} height={140} />
+                <RouteThumbnail outline={outline} width={240} height={128} />
             </View>
         </View>
     );

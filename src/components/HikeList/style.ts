@@ -15,6 +15,8 @@ export const useStyles = createStyleHook((colors) => ({
         ...StyleSheet.absoluteFill,
         alignItems: 'center',
         justifyContent: 'center',
+        // Keeps the route clear of the places pill.
+        paddingTop: 28,
         backgroundColor: colors.mapLand,
     },
     routeBadge: {

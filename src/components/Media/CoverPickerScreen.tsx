@@ -27,7 +27,7 @@ export function CoverPickerScreen({
     }
 
     const header = (
-        <StackHeader title="Choose a cover">
+        <StackHeader title="Cover photo">
             {mediaItems.length > 0 && (
                 <IconButton
                     icon="plus"

@@ -102,7 +102,13 @@ export function PlaceForm({
                     label="Altitude"
                     format={getAltitudeFormat(units)}
                 />
-                <FormTextField multiline control={control} name="notes" label="Place notes" />
+                <FormTextField
+                    multiline
+                    control={control}
+                    name="notes"
+                    label="Place notes"
+                    placeholder="The way up, opening times, where to swim"
+                />
             </ScrollContent>
         </Screen>
     );

@@ -90,7 +90,6 @@ export function PlaceList({ places }: { places: PlaceSummary[] }): ReactElement 
             contentContainerStyle={layoutStyles.listContent}
             ListHeaderComponent={
                 <View style={styles.filters}>
-                    <FindPlacesRow />
                     <SearchField
                         placeholder="Search your places"
                         value={searchText}
@@ -111,6 +110,7 @@ export function PlaceList({ places }: { places: PlaceSummary[] }): ReactElement 
                             />
                         ))}
                     </ChipScroller>
+                    {searchText === '' && !selectedKind && <FindPlacesRow />}
                 </View>
             }
             ListEmptyComponent={

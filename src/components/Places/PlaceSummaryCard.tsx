@@ -15,6 +15,7 @@ import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
 import { PlaceBadge } from '../Common/PlaceBadge';
 import { Stat, StatRow } from '../Common/Stat';
+import { useShowsLeadingIcons } from '../Common/useTextRelativeWidth';
 import { ReachedMark } from './ReachedMark';
 import { useStyles } from './style';
 
@@ -25,10 +26,11 @@ function getVisitDate(visit: PlaceVisit | undefined): Quantity {
 export function PlaceSummaryCard({ place, visits }: PlaceDetail): ReactElement {
     const styles = useStyles();
     const units = useUnits();
+    const showsBadge = useShowsLeadingIcons();
     return (
         <Card>
             <View style={styles.titleRow}>
-                <PlaceBadge kind={place.kind} size={52} />
+                {showsBadge && <PlaceBadge kind={place.kind} size={52} />}
                 <View style={styles.titleText}>
                     <AppText role="heading" variant={place.name.length > 24 ? 'heading' : 'title'}>
                         {place.name}

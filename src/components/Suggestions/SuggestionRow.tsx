@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { formatAltitude } from '../../domain/format';
 import { formatKindAndAltitude } from '../../domain/placeGroups';
@@ -11,6 +10,7 @@ import { Chip, ChipGroup } from '../Common/Chip';
 import { Icon, type IconName } from '../Common/Icon';
 import { IconButton } from '../Common/IconButton';
 import { PlaceBadge } from '../Common/PlaceBadge';
+import { useShowsLeadingIcons, useTextRelativeWidth } from '../Common/useTextRelativeWidth';
 import { useStyles } from './style';
 
 interface SuggestionRowProps {
@@ -35,7 +35,7 @@ function ChoiceButtons({ suggestion, onChoose }: Omit<SuggestionRowProps, 'choic
         <ChipGroup>
             {!reached && (
                 <Chip
-                    isFilled
+                    isOnCard
                     label="Not reached"
                     accessibilityLabel={`Add ${spot.name} as not reached`}
                     onPress={() => onChoose('notReached')}
@@ -56,10 +56,9 @@ function ChoiceButtons({ suggestion, onChoose }: Omit<SuggestionRowProps, 'choic
 export function SuggestionRow({ suggestion, choice, onChoose }: SuggestionRowProps): ReactElement {
     const styles = useStyles();
     const units = useUnits();
-    const { width } = useSafeAreaFrame();
-    const { fontScale } = useWindowDimensions();
+    const isNarrow = useTextRelativeWidth() < MIN_SINGLE_LINE_WIDTH;
+    const showsBadge = useShowsLeadingIcons();
     const { spot, reached, offsetM } = suggestion;
-    const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
     const hasButtonLine = !reached || isNarrow;
     const question = reached
         ? 'On your route. Reached it?'
@@ -85,7 +84,11 @@ export function SuggestionRow({ suggestion, choice, onChoose }: SuggestionRowPro
     return (
         <View style={styles.row}>
             <View style={styles.summary}>
-                <PlaceBadge kind={spot.kind} />
+                {showsBadge && (
+                    <View style={styles.badge}>
+                        <PlaceBadge kind={spot.kind} />
+                    </View>
+                )}
                 <View accessible style={styles.text}>
                     <AppText variant="bodyMedium">{spot.name}</AppText>
                     <AppText variant="caption" color="textSecondary">
@@ -103,7 +106,7 @@ export function SuggestionRow({ suggestion, choice, onChoose }: SuggestionRowPro
                 {!isNarrow && trailingControl}
             </View>
             {hasButtonLine && (
-                <View style={styles.buttonLine}>
+                <View style={[styles.buttonLine, showsBadge && styles.badgeIndent]}>
                     <View style={styles.buttons}>{answer ?? buttons}</View>
                     {isNarrow && trailingControl}
                 </View>

@@ -111,7 +111,7 @@ export function BatchReview({
             contentContainerStyle={layoutStyles.listContent}
             ListHeaderComponent={
                 <View style={styles.batchIntro}>
-                    <AppText role="heading" variant="title">
+                    <AppText role="heading" variant="heading">
                         {hikeCount > 0
                             ? `Sorted onto ${formatCount(hikeCount, 'hike')}`
                             : 'Nothing new to add'}
