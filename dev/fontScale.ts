@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 interface Fiber {
     return: Fiber | null;
     memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
@@ -23,11 +25,21 @@ function getMaxScale(element: HTMLElement): number {
     return parentText ? getMaxScale(parentText) : Infinity;
 }
 
+/** react-native-web always reports a font scale of 1, and resets it on each resize. */
+function reportFontScale(fontScale: number): void {
+    const setFontScale = (): void => {
+        Dimensions.get('window').fontScale = fontScale;
+    };
+    setFontScale();
+    Dimensions.addEventListener('change', setFontScale);
+}
+
 /** Enlarges text as the system's font size setting does on a phone. */
 export function emulateFontScale(fontScale: number): void {
     if (fontScale === 1) {
         return;
     }
+    reportFontScale(fontScale);
     const scaledElements = new WeakSet<Element>();
     new MutationObserver(() => {
         const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)].filter(
