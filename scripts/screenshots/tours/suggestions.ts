@@ -9,6 +9,9 @@ import {
 } from '../../../test/support/browser';
 import type { ScreenshotTour } from '../screenshot';
 
+/** The preview sends each query of a scan to the device server. */
+const SCAN_TIMEOUT_MS = 90_000;
+
 async function openReview(page: Page): Promise<void> {
     await openTab(page, 'Places');
     await pressButton(page, /^Find places on my hikes/);
@@ -24,7 +27,7 @@ function createReviewTour(
         scenario,
         async visitStates(page, capture) {
             await openReview(page);
-            await getText(page, expectedText).waitFor();
+            await getText(page, expectedText).waitFor({ timeout: SCAN_TIMEOUT_MS });
             await capture('review');
         },
     };
@@ -38,7 +41,7 @@ export const TOURS: ScreenshotTour[] = [
             await openTab(page, 'Places');
             await capture('places');
             await openReview(page);
-            await getText(page, /places found on/).waitFor();
+            await getText(page, /places found on/).waitFor({ timeout: SCAN_TIMEOUT_MS });
             await capture('review');
             await page
                 .getByRole('button', { name: /^Yes, I reached/ })

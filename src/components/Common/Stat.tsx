@@ -1,9 +1,15 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { formatQuantity, UNKNOWN_QUANTITY, type Quantity } from '../../domain/format';
 import { AppText } from './AppText';
 import { useLayoutStyles } from './layout.style';
+import { useTextRelativeWidth } from './useTextRelativeWidth';
+
+/** Below this text-relative width, a long caption does not fit a third of a card. */
+export const MIN_EQUAL_THIRDS_WIDTH = 375;
+/** At the default font scale. */
+const STAT_GAP = 8;
 
 interface StatProps {
     label: string;
@@ -22,6 +28,8 @@ export function Stat({
     style,
 }: StatProps): ReactElement {
     const styles = useLayoutStyles();
+    const isNarrow = useTextRelativeWidth() < MIN_EQUAL_THIRDS_WIDTH;
+    const paddingRight = STAT_GAP * useWindowDimensions().fontScale;
     const secondaryColor = isOnSlate ? 'onSlateSecondary' : 'textSecondary';
     const spokenValue =
         quantity.value === UNKNOWN_QUANTITY.value ? 'unknown' : formatQuantity(quantity);
@@ -29,7 +37,7 @@ export function Stat({
         <View
             accessible
             accessibilityLabel={`${label}: ${spokenValue}`}
-            style={[styles.stat, style]}
+            style={[styles.stat, isNarrow && styles.narrowStat, { paddingRight }, style]}
         >
             <AppText variant={variant} color={isOnSlate ? 'onSlate' : 'text'}>
                 {quantity.value}

@@ -62,7 +62,8 @@ export const useLayoutStyles = createStyleHook((colors) => ({
     lastListCell: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
     listHeading: { paddingTop: 16, paddingBottom: 8 },
     statRow: { flexDirection: 'row', flexWrap: 'wrap', rowGap: CARD_GAP, marginRight: -8 },
-    stat: { minWidth: '33.3%', maxWidth: '100%', paddingRight: 8 },
+    stat: { minWidth: '33.3%', maxWidth: '100%' },
+    narrowStat: { minWidth: '28%' },
     // A nested text's own line height would clip the larger numeral beside it.
     statUnit: { lineHeight: undefined },
     placeBadge: { alignItems: 'center', justifyContent: 'center', borderRadius: 10 },

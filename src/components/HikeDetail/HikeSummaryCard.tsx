@@ -7,7 +7,8 @@ import { getPaceSecPerKm, type Hike } from '../../domain/hike';
 import { useUnits } from '../../store/settings.store';
 import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
-import { Stat, StatRow } from '../Common/Stat';
+import { MIN_EQUAL_THIRDS_WIDTH, Stat, StatRow } from '../Common/Stat';
+import { useTextRelativeWidth } from '../Common/useTextRelativeWidth';
 import { HeadlineStats } from '../HikeList/HeadlineStats';
 import { useStyles } from './style';
 
@@ -17,6 +18,7 @@ const SOURCE_LABELS = { health: 'Imported from Health', gpx: 'Imported from a GP
 export function HikeSummaryCard({ hike }: { hike: Hike }): ReactElement {
     const styles = useStyles();
     const units = useUnits();
+    const isNarrow = useTextRelativeWidth() < MIN_EQUAL_THIRDS_WIDTH;
     const stats = [
         {
             label: 'Pace',
@@ -45,7 +47,12 @@ export function HikeSummaryCard({ hike }: { hike: Hike }): ReactElement {
             <View style={styles.statDivider} />
             <StatRow>
                 {stats.map((stat) => (
-                    <Stat key={stat.label} variant="bodyBold" {...stat} />
+                    <Stat
+                        key={stat.label}
+                        variant="bodyBold"
+                        style={isNarrow && styles.halfWidthStat}
+                        {...stat}
+                    />
                 ))}
             </StatRow>
             {hike.source !== 'manual' && hike.edited && (

@@ -24,5 +24,6 @@ export const useStyles = createStyleHook((colors) => ({
     statusBarScrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
     blocksTouches: { pointerEvents: 'auto' },
     passesTouches: { pointerEvents: 'box-none' },
+    halfWidthStat: { minWidth: '50%' },
     statDivider: { height: 1, backgroundColor: colors.divider },
 }));

@@ -6,5 +6,5 @@ export const useStyles = createStyleHook(() => ({
     noMatch: { paddingTop: CARD_GAP },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
     titleText: { flex: 1 },
-    visitCount: { minWidth: '22%', paddingRight: 20 },
+    visitCount: { minWidth: '22%' },
 }));
