@@ -91,8 +91,10 @@ export function generateRoute(options: RouteOptions): RoutePoint[] {
             lon: interpolate(previous.lon, next.lon, fraction),
         };
         heartRateBpm = interpolate(heartRateBpm, next.targetHeartRateBpm, heartRateResponse);
+        const { lat, lon } = offsetCoordinate(truePosition, 2.5 * getError(1), 2.5 * getError(2));
         points.push({
-            ...offsetCoordinate(truePosition, 2.5 * getError(1), 2.5 * getError(2)),
+            lat,
+            lon,
             altM: interpolate(previous.altM, next.altM, fraction) + 0.9 * getError(3),
             timeMs: startTimeMs + Math.round(elapsedSec * 1000),
             heartRateBpm: hasHeartRate ? Math.round(heartRateBpm + 3 * getError(4)) : null,

@@ -1,4 +1,5 @@
 import { UserFacingError } from '../errors';
+import { isValidCoordinate } from '../geo';
 import type { RoutePoint } from '../route/types';
 import { MAX_POINT_COUNT, MAX_TRACK_COUNT, REFUSALS } from './refusals';
 import type { GpxDocument, GpxTrack, GpxWaypoint } from './types';
@@ -22,10 +23,6 @@ function createPoint(attributes: Attributes, segmentIndex: number): RoutePoint {
         heartRateBpm: null,
         segmentIndex,
     };
-}
-
-function hasValidPosition({ lat, lon }: RoutePoint): boolean {
-    return lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
 }
 
 function setPointField(point: RoutePoint, name: string, isChild: boolean, text: string): void {
@@ -84,11 +81,11 @@ export function createDocumentBuilder(): DocumentBuilder {
         if (++pointCount > MAX_POINT_COUNT) {
             throw new UserFacingError(REFUSALS.tooManyPoints);
         }
-        if (track && hasValidPosition(closedPoint)) {
+        if (track && isValidCoordinate(closedPoint)) {
             track.points.push(closedPoint);
         } else if (track) {
             track.invalidPointCount++;
-        } else if (hasValidPosition(closedPoint)) {
+        } else if (isValidCoordinate(closedPoint)) {
             const { lat, lon, altM } = closedPoint;
             const { name = '', type = '', sym = '' } = waypointTexts;
             waypoints.push({ lat, lon, altM, name, category: `${type} ${sym}` });
