@@ -54,11 +54,7 @@ export function EraseScreen({ navigation }: RootScreenProps<'Erase'>): ReactElem
         return (
             <Screen header={header}>
                 <ScrollContent>
-                    <ProgressCard
-                        title="Erasing…"
-                        detail="This can’t be stopped."
-                        progress={null}
-                    />
+                    <ProgressCard title="Erasing" detail="This can’t be stopped." progress={null} />
                 </ScrollContent>
             </Screen>
         );

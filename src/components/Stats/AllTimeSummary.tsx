@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { getIntegerQuantity } from '../../domain/format';
 import { formatMonth } from '../../domain/formatDate';
-import { getMetricQuantity, METRIC_LABELS } from '../../domain/stats/metrics';
+import { getTotalQuantity, METRIC_LABELS } from '../../domain/stats/metrics';
 import type { AllTimeStats } from '../../domain/stats/types';
 import { useUnits } from '../../store/settings.store';
 import { Card } from '../Common/Card';
@@ -25,14 +25,14 @@ export function AllTimeSummary({ stats }: { stats: AllTimeStats }): ReactElement
                 <Stat
                     variant="title"
                     label={`Hiked since ${formatMonth(firstStartAt)}`}
-                    quantity={getMetricQuantity('distanceM', totals.distanceM, units)}
+                    quantity={getTotalQuantity('distanceM', totals, units)}
                 />
                 <StatRow>
                     {(['hikeCount', 'ascentM', 'durationSec'] as const).map((metric) => (
                         <Stat
                             key={metric}
                             label={METRIC_LABELS[metric]}
-                            quantity={getMetricQuantity(metric, totals[metric], units)}
+                            quantity={getTotalQuantity(metric, totals, units)}
                             style={styles.halfWidthTotal}
                         />
                     ))}

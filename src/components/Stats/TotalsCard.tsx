@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { getIntegerQuantity, type Quantity } from '../../domain/format';
-import { formatChange, getMetricQuantity, METRIC_LABELS } from '../../domain/stats/metrics';
+import { formatChange, getTotalQuantity, METRIC_LABELS } from '../../domain/stats/metrics';
 import type { Metric, PeriodStats } from '../../domain/stats/types';
 import { useUnits } from '../../store/settings.store';
 import { AppText } from '../Common/AppText';
@@ -25,7 +25,7 @@ export function TotalsCard({ stats }: { stats: PeriodStats }): ReactElement {
     const change = totals.hikeCount > 0 ? formatChange(stats, 'distanceM') : null;
     const buildStat = (metric: Metric): { label: string; quantity: Quantity } => ({
         label: METRIC_LABELS[metric],
-        quantity: getMetricQuantity(metric, totals[metric], units),
+        quantity: getTotalQuantity(metric, totals, units),
     });
     // The time is last, because "8 h 30" would run into a count that follows it.
     const secondaryStats = [

@@ -43,8 +43,6 @@ const MIN_SPANS: Record<ChartKind, number> = { altM: 60, paceSecPerKm: 240, hear
 /** The slowest samples are clipped, so that one scramble does not flatten the rest. */
 const PACE_CLIP_QUANTILE = 0.98;
 const MARGIN_FRACTION = 0.08;
-/** d3 takes the count as a hint. 4 can return seven ticks, and 3 only one. */
-const VALUE_TICK_COUNT = 3.5;
 
 export function getChartQuantity(
     kind: ChartKind,
@@ -87,7 +85,7 @@ function buildValueAxis(kind: ChartKind, values: number[], units: UnitSystem): A
     }[kind];
     return {
         domain: isPace ? [upperBound, lowerBound] : [lowerBound, upperBound],
-        ticks: ticks(lowerBound / scale, upperBound / scale, VALUE_TICK_COUNT)
+        ticks: ticks(lowerBound / scale, upperBound / scale, 4)
             .filter((tick) => !isPace || tick > 0)
             .map((tick) => ({
                 value: tick * scale,

@@ -1,5 +1,5 @@
 import { formatQuantity } from '../format';
-import { formatChange, getMetricQuantity } from './metrics';
+import { formatChange, getMetricQuantity, getTotalQuantity } from './metrics';
 
 function createStats(distanceM, previousDistanceM, { unit = 'year', isPartial = false } = {}) {
     return {
@@ -28,4 +28,10 @@ test.each([
     [243.2 * 3600, '243 h'],
 ])('a total of %d seconds reads "%s"', (durationSec, expected) => {
     expect(formatQuantity(getMetricQuantity('durationSec', durationSec, 'metric'))).toBe(expected);
+});
+
+test('the total of a figure that no hike has is unknown', () => {
+    const totals = { hikeCount: 1, distanceM: 5000, ascentM: 0, durationSec: 3600 };
+
+    expect(formatQuantity(getTotalQuantity('ascentM', totals, 'metric'))).toBe('–');
 });

@@ -9,11 +9,12 @@ import {
     getDistanceQuantity,
     getDurationQuantity,
     getIntegerQuantity,
+    UNKNOWN_QUANTITY,
     type Quantity,
 } from '../format';
 import type { UnitSystem } from '../settings';
 import { getPeriodStart } from './period';
-import type { Metric, PeriodStats } from './types';
+import type { Metric, PeriodStats, Totals } from './types';
 
 export const METRIC_LABELS: Record<Metric, string> = {
     distanceM: 'Distance',
@@ -38,6 +39,12 @@ export function getMetricQuantity(metric: Metric, value: number, units: UnitSyst
         case 'hikeCount':
             return getIntegerQuantity(value, '');
     }
+}
+
+/** Unknown figures add 0 to a total, so a total of 0 over one or more hikes is unknown. */
+export function getTotalQuantity(metric: Metric, totals: Totals, units: UnitSystem): Quantity {
+    const isUnknown = totals.hikeCount > 0 && totals[metric] === 0;
+    return isUnknown ? UNKNOWN_QUANTITY : getMetricQuantity(metric, totals[metric], units);
 }
 
 /** "12.4 km", "40 h 37" or "3 hikes" */
