@@ -18,7 +18,7 @@ export const useFieldStyles = createStyleHook((colors) => ({
     column: { flexGrow: 1, flexShrink: 1 },
     pickerButton: {
         flexGrow: 1,
-        minWidth: '47%',
+        minWidth: '48%',
         minHeight: 48,
         flexDirection: 'row',
         alignItems: 'center',

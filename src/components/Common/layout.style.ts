@@ -63,7 +63,7 @@ export const useLayoutStyles = createStyleHook((colors) => ({
     listHeading: { paddingTop: 16, paddingBottom: 8 },
     statRow: { flexDirection: 'row', flexWrap: 'wrap', rowGap: CARD_GAP, marginRight: -8 },
     stat: { minWidth: '33.3%', maxWidth: '100%' },
-    narrowStat: { minWidth: '28%' },
+    narrowStat: { minWidth: '28%', flexGrow: 1 },
     // A nested text's own line height would clip the larger numeral beside it.
     statUnit: { lineHeight: undefined },
     placeBadge: { alignItems: 'center', justifyContent: 'center', borderRadius: 10 },

@@ -35,7 +35,9 @@ export function PlaceSummaryCard({ place, visits }: PlaceDetail): ReactElement {
                     <AppText role="heading" variant={place.name.length > 24 ? 'heading' : 'title'}>
                         {place.name}
                     </AppText>
-                    <AppText color="textSecondary">{formatKindAndAltitude(place, units)}</AppText>
+                    <AppText color="textSecondary" maxFontSizeMultiplier={1.6}>
+                        {formatKindAndAltitude(place, units)}
+                    </AppText>
                 </View>
                 <ReachedMark isReached={visits.some((visit) => visit.reached)} />
             </View>
