@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 import { AppText } from '../Common/AppText';
-import { Card } from '../Common/Card';
-import { Icon, type IconName } from '../Common/Icon';
-import { useStyles } from './style';
+import type { IconName } from '../Common/Icon';
+import { Notice } from '../Common/MessageCard';
 
 interface NoteCardProps {
     icon: IconName;
@@ -20,16 +18,12 @@ export function NoteCard({
     title,
     message,
 }: NoteCardProps): ReactElement {
-    const styles = useStyles();
     return (
-        <Card accessible style={styles.note}>
-            <Icon name={icon} color={iconColor} />
-            <View style={styles.noteText}>
-                <AppText variant="bodyMedium">{title}</AppText>
-                <AppText variant="caption" color="textSecondary">
-                    {message}
-                </AppText>
-            </View>
-        </Card>
+        <Notice accessible icon={icon} iconColor={iconColor}>
+            <AppText variant="bodyMedium">{title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+                {message}
+            </AppText>
+        </Notice>
     );
 }

@@ -13,8 +13,6 @@ export const useStyles = createStyleHook((colors) => ({
         backgroundColor: colors.mint,
     },
     flexibleText: { flex: 1 },
-    note: { flexDirection: 'row', gap: CARD_GAP },
-    noteText: { flex: 1, gap: 2 },
     footnote: { textAlign: 'center', paddingHorizontal: 8 },
     scopeControl: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },
     searchField: { paddingBottom: CARD_GAP },

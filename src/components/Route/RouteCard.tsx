@@ -11,7 +11,7 @@ import { RouteMap } from './RouteMap';
 import { useStyles } from './style';
 
 /** Keeps the route clear of the expand button. */
-const MAP_INSETS = { top: 28, bottom: 0 };
+const MAP_INSETS = { top: 36, bottom: 0 };
 
 export function RouteCard({ insights }: { insights: RouteInsights }): ReactElement {
     const styles = useStyles();

@@ -9,7 +9,7 @@ import {
 
 export const useStyles = createStyleHook((colors) => ({
     fill: { flex: 1 },
-    inlineMap: { height: 268 },
+    inlineMap: { height: 276 },
     expandButton: { position: 'absolute', top: 10, right: 10 },
 
     fullScreenMap: { flex: 1, marginBottom: -SHEET_RADIUS },

@@ -8,6 +8,11 @@ import { AppText } from '../Common/AppText';
 import { RowGroup } from '../Common/Card';
 import type { IconName } from '../Common/Icon';
 import { ListRow } from '../Common/ListRow';
+import { useTextRelativeWidth } from '../Common/useTextRelativeWidth';
+import { useStyles } from './style';
+
+/** Below this text-relative width, a record's value goes under the hike's title. */
+const MIN_SIDE_BY_SIDE_WIDTH = 240;
 
 const RECORDS: Record<
     RecordFigure,
@@ -19,6 +24,8 @@ const RECORDS: Record<
 };
 
 export function RecordRows({ records }: { records: HikeRecord[] }): ReactElement | null {
+    const styles = useStyles();
+    const isStacked = useTextRelativeWidth() < MIN_SIDE_BY_SIDE_WIDTH;
     const units = useUnits();
     const navigation = useNavigation();
     if (records.length === 0) {
@@ -33,7 +40,7 @@ export function RecordRows({ records }: { records: HikeRecord[] }): ReactElement
                     title={RECORDS[figure].label}
                     subtitle={title}
                     trailing={
-                        <AppText variant="bodyBold">
+                        <AppText variant="bodyBold" style={isStacked && styles.stackedValue}>
                             {RECORDS[figure].formatValue(value, units)}
                         </AppText>
                     }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { getIntegerQuantity, type Quantity } from '../../domain/format';
 import { formatChange, getTotalQuantity, METRIC_LABELS } from '../../domain/stats/metrics';
@@ -9,6 +8,7 @@ import { useUnits } from '../../store/settings.store';
 import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
 import { Stat } from '../Common/Stat';
+import { useTextRelativeWidth } from '../Common/useTextRelativeWidth';
 import { useStyles } from './style';
 
 /** In a narrower window, at the default text size, the four totals take two lines. */
@@ -17,10 +17,8 @@ const MIN_SINGLE_LINE_WIDTH = 385;
 export function TotalsCard({ stats }: { stats: PeriodStats }): ReactElement {
     const styles = useStyles();
     const units = useUnits();
-    const { width } = useSafeAreaFrame();
-    const { fontScale } = useWindowDimensions();
     const totalStyle =
-        width / fontScale < MIN_SINGLE_LINE_WIDTH ? styles.halfWidthTotal : styles.total;
+        useTextRelativeWidth() < MIN_SINGLE_LINE_WIDTH ? styles.halfWidthTotal : styles.total;
     const { totals, summits } = stats;
     const change = totals.hikeCount > 0 ? formatChange(stats, 'distanceM') : null;
     const buildStat = (metric: Metric): { label: string; quantity: Quantity } => ({

@@ -65,6 +65,7 @@ export const useStyles = createStyleHook((colors) => ({
     },
     total: { minWidth: 0 },
     halfWidthTotal: { minWidth: '50%' },
+    stackedValue: { width: '100%' },
 
     chartBody: { padding: 16, paddingTop: 12, paddingBottom: 12, gap: 4 },
     barChart: { height: BAR_CHART_HEIGHT, marginHorizontal: -BAR_CHART_INSET },

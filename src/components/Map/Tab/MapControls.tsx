@@ -1,10 +1,11 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../Common/AppText';
 import { Chip } from '../../Common/Chip';
 import { SearchField } from '../../Common/SearchField';
+import { useTextRelativeWidth } from '../../Common/useTextRelativeWidth';
 import { FailureCard, SEARCH_FAILURE_TITLE } from './FailureNotice';
 import { NearbyFilterChips } from './NearbyFilterChips';
 import { useStyles } from './style';
@@ -30,8 +31,7 @@ export function MapControls(props: MapControlsProps): ReactElement {
         props;
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const { width, fontScale } = useWindowDimensions();
-    const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
+    const isNarrow = useTextRelativeWidth() < MIN_FULL_LABEL_WIDTH;
     const isNearbyOn = nearby.filter !== 'off';
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.overlay}>

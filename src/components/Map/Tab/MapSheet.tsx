@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../Common/AppText';
 import { IconButton } from '../../Common/IconButton';
+import { useShowsLeadingIcons } from '../../Common/useTextRelativeWidth';
 import { useStyles } from './style';
 
 const HANDLE_HEIGHT = 24;
@@ -60,9 +61,10 @@ interface SheetHeaderProps {
 
 export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps): ReactElement {
     const styles = useStyles();
+    const showsLeadingIcons = useShowsLeadingIcons();
     return (
         <View style={styles.sheetHeader}>
-            {leading}
+            {showsLeadingIcons && leading}
             <View aria-live="polite" style={styles.sheetTitle}>
                 <AppText role="heading" variant="heading" numberOfLines={2}>
                     {title}

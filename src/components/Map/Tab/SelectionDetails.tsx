@@ -28,12 +28,7 @@ function SaveSpotButton({ spot }: { spot: Spot }): ReactElement {
     const toast = useToast();
 
     async function handlePress(): Promise<void> {
-        const { error } = await saveSpot(spot);
-        if (error) {
-            toast.showError(error);
-        } else {
-            toast.showSuccess('Saved to your places');
-        }
+        toast.showResult(await saveSpot(spot), 'Saved to your places');
     }
 
     return (
