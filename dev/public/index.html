@@ -31,6 +31,14 @@
             textarea {
                 outline: none;
             }
+            /*
+             * A covered screen keeps its layout, as on a phone. Otherwise its list measures each row
+             * as 0 px high, and renders all of them.
+             */
+            [aria-hidden='true'][style*='display: none'] {
+                display: flex !important;
+                visibility: hidden;
+            }
             /* Draws react-native-web's switch as a phone does. */
             div:has(> input[role='switch']) {
                 width: 46px !important;
