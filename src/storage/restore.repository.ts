@@ -5,7 +5,6 @@ import { RECORD_LABELS, type BackupRecord, type SectionName } from '../domain/ba
 import { isValidCoordinate } from '../domain/geo';
 import { analyzePositionsInStages } from '../domain/route/analyzeRoute';
 import { buildOutline } from '../domain/route/outline';
-import type { RoutePoint } from '../domain/route/types';
 import { runStagesSync } from '../domain/stages';
 import type { SqlExecutor } from '../ports/database';
 import { insertHike } from './hike.repository';
@@ -13,7 +12,7 @@ import { insertMedia } from './media.repository';
 import { MEDIA_DIRECTORY } from './paths';
 import { insertPlace } from './place.repository';
 import { saveRoute } from './route.repository';
-import { decodePoints } from './routeCodec';
+import { buildPoints, decodeColumns, type RouteColumns } from './routeCodec';
 import { getFirst, insertRow } from './sql';
 
 type RecordInserters = {
@@ -21,26 +20,26 @@ type RecordInserters = {
 };
 
 /** Returns null when the record's `points` are damaged. */
-export function decodeRouteRecord(route: BackupRecord<'routes'>): RoutePoint[] | null {
+export function decodeRouteRecord(route: BackupRecord<'routes'>): RouteColumns | null {
     try {
-        const points = decodePoints(toByteArray(route.points));
-        return points.every(isValidCoordinate) && points.length === route.pointCount
-            ? points
-            : null;
+        const columns = decodeColumns(toByteArray(route.points));
+        const { lats, lons } = columns;
+        const isInRange = lats.every((lat, index) => isValidCoordinate({ lat, lon: lons[index] }));
+        return isInRange && lats.length === route.pointCount ? columns : null;
     } catch {
         return null;
     }
 }
 
 function insertRoute(sql: SqlExecutor, route: BackupRecord<'routes'>): Promise<void> {
-    const points = decodeRouteRecord(route);
-    if (!points) {
+    const columns = decodeRouteRecord(route);
+    if (!columns) {
         throw new DamagedBackupError('the points of a route cannot be read');
     }
     return saveRoute(sql, route.hikeId, {
-        pointCount: points.length,
+        pointCount: route.pointCount,
         encodedPoints: toByteArray(route.points),
-        outline: buildOutline(runStagesSync(analyzePositionsInStages(points))),
+        outline: buildOutline(runStagesSync(analyzePositionsInStages(buildPoints(columns)))),
     });
 }
 

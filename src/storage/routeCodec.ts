@@ -12,6 +12,16 @@ const NULL_VALUE = -Infinity;
 
 type ColumnName = Exclude<keyof RoutePoint, 'segmentIndex'>;
 
+/** A decoded route before it has an object per point, which is enough to validate it. */
+export interface RouteColumns {
+    segmentLengths: number[];
+    lats: Float64Array;
+    lons: Float64Array;
+    altitudesM: Float64Array;
+    timesMs: Float64Array;
+    heartRatesBpm: Float64Array;
+}
+
 /** Each column with the number of stored units in one unit of its value. */
 const COLUMNS: [ColumnName, number][] = [
     ['lat', UNITS_PER_DEGREE],
@@ -88,7 +98,7 @@ function readColumn(reader: PbfReader, pointCount: number, unitCount: number): F
 }
 
 /** Throws when `bytes` is damaged, after work that is proportional to its length. */
-export function decodePoints(bytes: Uint8Array): RoutePoint[] {
+export function decodeColumns(bytes: Uint8Array): RouteColumns {
     const reader = new PbfReader(bytes);
     const version = reader.readVarint();
     assertIntact(version === FORMAT_VERSION, `format version ${version} is unknown`);
@@ -111,10 +121,14 @@ export function decodePoints(bytes: Uint8Array): RoutePoint[] {
         !lats.includes(NULL_VALUE) && !lons.includes(NULL_VALUE),
         'a point has no position',
     );
+    return { segmentLengths, lats, lons, altitudesM, timesMs, heartRatesBpm };
+}
 
-    const points = new Array<RoutePoint>(pointCount);
+export function buildPoints(columns: RouteColumns): RoutePoint[] {
+    const { segmentLengths, lats, lons, altitudesM, timesMs, heartRatesBpm } = columns;
+    const points = new Array<RoutePoint>(lats.length);
     let index = 0;
-    for (let segmentIndex = 0; segmentIndex < segmentCount; segmentIndex++) {
+    for (let segmentIndex = 0; segmentIndex < segmentLengths.length; segmentIndex++) {
         for (const endIndex = index + segmentLengths[segmentIndex]; index < endIndex; index++) {
             const altM = altitudesM[index];
             const timeMs = timesMs[index];
@@ -130,4 +144,8 @@ export function decodePoints(bytes: Uint8Array): RoutePoint[] {
         }
     }
     return points;
+}
+
+export function decodePoints(bytes: Uint8Array): RoutePoint[] {
+    return buildPoints(decodeColumns(bytes));
 }
