@@ -9,6 +9,7 @@
             html {
                 height: 100%;
                 display: flex;
+                overflow: hidden;
                 color-scheme: light dark;
                 background: light-dark(#c9d4d1, #070c0d);
             }
