@@ -44,7 +44,10 @@ function createAndroidAdapters(nativeModule: AndroidModule): PrivacyAdapters {
                         listener();
                     }
                 };
-                const subscription = nativeModule.addListener('onPolicyRequest', reportPendingRequest);
+                const subscription = nativeModule.addListener(
+                    'onPolicyRequest',
+                    reportPendingRequest,
+                );
                 reportPendingRequest();
                 return () => subscription.remove();
             },
