@@ -20,7 +20,7 @@ async function chooseBackup(adapters, context, archive) {
     await pressButton('Choose a backup');
 }
 
-test('Backup round-trip', async () => {
+test('10. Backup round-trip', async () => {
     const context = createTestContext();
     await seedSampleJournal(context);
     const originalDump = await dumpJournal(context);
@@ -48,7 +48,7 @@ test('Backup round-trip', async () => {
     expect(await dumpJournal(await stopApp())).toEqual(originalDump);
 });
 
-test('Newer backup refused', async () => {
+test('11. Newer backup refused', async () => {
     const context = createTestContext();
     await seedSampleJournal(context);
     const archive = await editArchiveData(await createBackupBytes(context), (data) => {
@@ -65,7 +65,7 @@ test('Newer backup refused', async () => {
     expect(await dumpJournal(await stopApp())).toEqual(originalDump);
 });
 
-test('GPX export', async () => {
+test('12. GPX export', async () => {
     const context = createTestContext();
     await seedSampleJournal(context);
     await renderApp(context);
