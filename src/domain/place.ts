@@ -57,6 +57,10 @@ export interface PlaceDetail {
     visits: PlaceVisit[];
 }
 
+export function getSpotKey({ providerId, name, kind, lat, lon }: Spot): string {
+    return providerId ?? [name, kind, lat, lon].join();
+}
+
 export function buildPlace(id: string, spot: Spot, notes = ''): Place {
     const { name, kind, lat, lon, altM, providerId } = spot;
     return {

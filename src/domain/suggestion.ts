@@ -51,10 +51,6 @@ export const MAX_OFFSET_M = Math.max(
     ...Object.values(OFFSET_LIMITS_M).map(({ nearMiss }) => nearMiss),
 );
 
-export function getSpotKey({ name, kind, lat, lon }: Spot): string {
-    return [name, kind, lat, lon].join();
-}
-
 function isWithinLimit({ spot, offsetM }: Passage, limitName: 'reached' | 'nearMiss'): boolean {
     const limits = OFFSET_LIMITS_M[spot.kind];
     return limits !== undefined && offsetM <= limits[limitName];

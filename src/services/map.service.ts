@@ -12,9 +12,8 @@ import {
     simplifyOverviewLines,
     type OverviewRoutes,
 } from '../domain/map/overviewRoutes';
-import { getSpotKey } from '../domain/map/spots';
 import type { MapViewport } from '../domain/map/types';
-import type { PlaceKind, Spot } from '../domain/place';
+import { getSpotKey, type PlaceKind, type Spot } from '../domain/place';
 import { listRouteOutlines } from '../storage/route.repository';
 import { findLatestRouteBounds, listRouteExtents } from '../storage/routeExtent.repository';
 import type { ServiceContext } from './context';

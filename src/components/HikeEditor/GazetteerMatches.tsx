@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { formatCoordinate, formatDistance } from '../../domain/format';
 import { getDistanceM, type Coordinate } from '../../domain/geo';
-import { findSavedPlace, getSpotKey } from '../../domain/map/spots';
-import type { Place, Spot } from '../../domain/place';
+import { findSavedPlace } from '../../domain/map/spots';
+import { getSpotKey, type Place, type Spot } from '../../domain/place';
 import { formatKindAndAltitude } from '../../domain/placeGroups';
 import { useSaveSpotMutation, useSearchSpotsQuery } from '../../store/map.store';
 import { useUnits } from '../../store/settings.store';

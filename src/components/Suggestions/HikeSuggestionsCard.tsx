@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { getSpotKey } from '../../domain/suggestion';
+import { getSpotKey } from '../../domain/place';
 import { useListSuggestionsQuery } from '../../store/suggestion.store';
 import { Button } from '../Common/Button';
 import { RowGroup } from '../Common/Card';

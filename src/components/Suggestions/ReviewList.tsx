@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { formatCount } from '../../domain/format';
 import { formatShortDate } from '../../domain/formatDate';
-import { getSpotKey, type HikeSuggestions } from '../../domain/suggestion';
+import { getSpotKey } from '../../domain/place';
+import type { HikeSuggestions } from '../../domain/suggestion';
 import { AppText } from '../Common/AppText';
 import { Button } from '../Common/Button';
 import { ListCell } from '../Common/Card';

@@ -14,10 +14,6 @@ const MAX_NEARBY_SPOT_COUNT = 40;
 const NEARBY_SPOT_SPACING = 88;
 const MAX_SAVED_MATCH_COUNT = 20;
 
-export function getSpotKey({ providerId, name, lat, lon }: Spot): string {
-    return providerId ?? [name, lat, lon].join();
-}
-
 export function findSavedPlace(spot: Spot, savedPlaces: readonly Place[]): Place | undefined {
     return savedPlaces.find((place) => isSamePlace(place, spot));
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { getBoundsRadiusM } from '../../../domain/map/bounds';
 import { getViewport } from '../../../domain/map/camera';
 import type { Box, MarkerLayout } from '../../../domain/map/markerLayout';
-import { getSpotKey } from '../../../domain/map/spots';
+import { getSpotKey } from '../../../domain/place';
 import { selectSummitLabels } from '../../../domain/map/summitLabels';
 import type { Shape } from '../../../domain/map/svgPath';
 import type { Camera, MapInsets, Size } from '../../../domain/map/types';

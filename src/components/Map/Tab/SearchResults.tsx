@@ -2,8 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { Coordinate } from '../../../domain/geo';
-import { getSpotKey, mergeSearchResults } from '../../../domain/map/spots';
-import type { Place } from '../../../domain/place';
+import { mergeSearchResults } from '../../../domain/map/spots';
+import { getSpotKey, type Place } from '../../../domain/place';
 import { useSearchSpotsQuery } from '../../../store/map.store';
 import { AppText } from '../../Common/AppText';
 import { Card } from '../../Common/Card';

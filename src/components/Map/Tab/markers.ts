@@ -3,9 +3,8 @@ import countBy from 'lodash/countBy';
 import { formatCount } from '../../../domain/format';
 import type { Coordinate } from '../../../domain/geo';
 import type { Cluster } from '../../../domain/map/clusters';
-import { getSpotKey } from '../../../domain/map/spots';
 import type { MapLine, MapMarker } from '../../../domain/map/types';
-import { PLACE_KIND_LABELS, type Place, type Spot } from '../../../domain/place';
+import { getSpotKey, PLACE_KIND_LABELS, type Place, type Spot } from '../../../domain/place';
 import type { Selection } from './selection';
 
 /** `selection` is what a tap on the marker selects. */
